@@ -1,0 +1,29 @@
+import { defineConfig } from 'vitest/config';
+
+const timeouts = { testTimeout: 30_000, hookTimeout: 60_000 };
+
+export default defineConfig({
+  test: {
+    // Each worker holds its own pools, and a stock PostgreSQL allows 100 connections.
+    maxWorkers: 3,
+    projects: [
+      {
+        test: {
+          ...timeouts,
+          name: 'server',
+          include: ['{contract,server,dev/server}/**/*.test.ts', 'test/servers/**/*.test.ts'],
+        },
+      },
+      { test: { ...timeouts, name: 'fixtures', include: ['test/fixtures/**/*.test.ts'] } },
+      {
+        test: {
+          name: 'e2e',
+          include: ['test/e2e/**/*.test.ts'],
+          globalSetup: 'test/e2e/setup.ts',
+          testTimeout: 120_000,
+          hookTimeout: 120_000,
+        },
+      },
+    ],
+  },
+});
