@@ -1,0 +1,23 @@
+import { expect, test } from 'vitest';
+import { characterCount, firstCharacters, userText } from './text.ts';
+
+test('a character outside the basic plane counts once', () => {
+  expect(characterCount('𠮷野家😀')).toBe(4);
+});
+
+test('a limit counts characters as the counter does', () => {
+  expect(userText(4).safeParse('𠮷野家😀').success).toBe(true);
+});
+
+test('shortening a text never splits a character', () => {
+  expect(firstCharacters('a😀😀', 2)).toBe('a😀');
+});
+
+test.each([
+  ['Windows line endings', 'café\r\nnoir'],
+  ['a byte order mark', '\uFEFFcafé\nnoir'],
+  ['decomposed accents', 'cafe\u0301\nnoir'],
+  ['a null character', 'café\n\0noir'],
+])('text pasted with %s equals the same text typed', (_, pasted) => {
+  expect(userText(100).parse(pasted)).toBe('café\nnoir');
+});

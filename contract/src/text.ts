@@ -1,0 +1,24 @@
+import * as z from 'zod';
+
+const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
+
+/** Counts code points, as the schemas do, so that an emoji or a rare kanji is one character. */
+export function characterCount(text: string): number {
+  return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
+}
+
+/** The start of a text, never cut inside a character. */
+export function firstCharacters(text: string, count: number): string {
+  return Array.from(text.slice(0, count * 2))
+    .slice(0, count)
+    .join('');
+}
+
+/** Makes pasted text equal to the same text typed: one line ending, one form of each accent. */
+export function cleanText(text: string): string {
+  return text.replace(/\r\n?/g, '\n').replaceAll('\0', '').normalize('NFC').trim();
+}
+
+export function userText(maxCharacters: number) {
+  return z.string().overwrite(cleanText).max(maxCharacters);
+}
