@@ -1,0 +1,17 @@
+import type { ErrorCode, ErrorDetails } from '@multitool/contract';
+
+/**
+ * A failure that the phone is told about by its code. The message reaches responses and logs,
+ * so it never holds a user's or a model's text.
+ */
+export class AppError extends Error {
+  override readonly name = 'AppError';
+  readonly code: ErrorCode;
+  readonly details: ErrorDetails;
+
+  constructor(code: ErrorCode, message: string, details: ErrorDetails = {}) {
+    super(message);
+    this.code = code;
+    this.details = details;
+  }
+}

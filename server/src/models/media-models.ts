@@ -1,0 +1,3 @@
+export type ImageModel = 'UNBUILT';
+export type VideoModel = 'UNBUILT';
+export type MusicModel = 'UNBUILT';

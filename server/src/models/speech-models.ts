@@ -1,0 +1,2 @@
+export type SpeechModel = 'UNBUILT';
+export type TranscriptionModel = 'UNBUILT';

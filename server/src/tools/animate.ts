@@ -1,0 +1,3 @@
+import type { ToolFunction } from './tool.ts';
+
+export const animate: ToolFunction<'animate'> = () => Promise.reject(new Error('UNBUILT'));

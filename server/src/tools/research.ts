@@ -1,0 +1,3 @@
+import type { ToolFunction } from './tool.ts';
+
+export const research: ToolFunction<'research'> = () => Promise.reject(new Error('UNBUILT'));

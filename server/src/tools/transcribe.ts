@@ -1,0 +1,3 @@
+import type { ToolFunction } from './tool.ts';
+
+export const transcribe: ToolFunction<'transcribe'> = () => Promise.reject(new Error('UNBUILT'));
