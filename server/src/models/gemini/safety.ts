@@ -1,4 +1,3 @@
-import type { SafetySetting } from '@google/genai';
 import { AppError } from '../../errors.ts';
 import type { FinishReason } from '../model-call.ts';
 
@@ -8,7 +7,7 @@ export const SAFETY_SETTINGS = [
   'HARM_CATEGORY_HATE_SPEECH',
   'HARM_CATEGORY_SEXUALLY_EXPLICIT',
   'HARM_CATEGORY_DANGEROUS_CONTENT',
-].map((category) => ({ category, threshold: 'BLOCK_MEDIUM_AND_ABOVE' })) as SafetySetting[];
+].map((category) => ({ category, threshold: 'BLOCK_MEDIUM_AND_ABOVE' }));
 
 const REFUSALS = new Set([
   'SAFETY',

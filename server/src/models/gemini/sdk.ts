@@ -1,6 +1,7 @@
-import type { GoogleGenAI } from '@google/genai';
+import type { GenerateContentConfig, GoogleGenAI } from '@google/genai';
 import type { GeminiSettings } from '../model-settings.ts';
 import { providerError, retryOnceIfBusy } from '../provider-errors.ts';
+import { SAFETY_SETTINGS } from './safety.ts';
 
 /** The SDK is loaded on first use: it is large, and streamed text does not need it. */
 export async function geminiClient(settings: GeminiSettings): Promise<GoogleGenAI> {
@@ -28,6 +29,11 @@ export async function callGemini<Reply>(
       throw hasStatus(error) ? providerError(error.status) : error;
     }
   });
+}
+
+/** What every `generateContent` call starts from. */
+export function baseConfig(signal: AbortSignal): GenerateContentConfig {
+  return { abortSignal: signal, httpOptions: { extraBody: { safetySettings: SAFETY_SETTINGS } } };
 }
 
 function hasStatus(error: unknown): error is { status: number } {
