@@ -1,0 +1,35 @@
+import markdownIt, { type StateInline } from 'markdown-it';
+import cjkFriendlyEmphasis from 'markdown-it-cjk-friendly';
+import type { Citation } from '../tools/writing.ts';
+import { blocksFrom } from './blocks.ts';
+import { isSafeLink } from './links.ts';
+import { mathsRules } from './maths-rules.ts';
+import type { Block } from './tree.ts';
+
+// An address that the model wrote after the mark gives way to the source that was retrieved.
+const CITATION_MARK = /\[(\d{1,3})\](\(https?:[^\s()]*\))?/y;
+
+function citationMark(state: StateInline, silent: boolean): boolean {
+  // A silent call is looking for the end of a link's label, where a mark is plain text.
+  if (silent || state.linkLevel > 0) return false;
+  CITATION_MARK.lastIndex = state.pos;
+  const index = CITATION_MARK.exec(state.src)?.[1];
+  const { sources } = state.env;
+  if (!index || !(sources instanceof Map && sources.has(index))) return false;
+  state.push('citation', '', 0).content = index;
+  state.pos = CITATION_MARK.lastIndex;
+  return true;
+}
+
+const parser = markdownIt({ html: false, linkify: true }).use(cjkFriendlyEmphasis).use(mathsRules);
+parser.inline.ruler.before('link', 'citation', citationMark);
+// Every link is parsed, so that an unsafe one can be reduced to its label.
+parser.validateLink = () => true;
+
+/** Reads a model's Markdown. A mark such as `[1]` is a citation only if it has a source. */
+export function parseMarkdown(markdown: string, citations: readonly Citation[] = []): Block[] {
+  const sources = new Map(
+    citations.filter(({ url }) => isSafeLink(url)).map((source) => [String(source.index), source]),
+  );
+  return blocksFrom(parser.parse(markdown.replace(/^\uFEFF/, ''), { sources }), sources);
+}
