@@ -20,10 +20,12 @@ export const ErrorCode = z.enum([
 export type ErrorCode = z.infer<typeof ErrorCode>;
 
 export const ErrorDetails = z.object({
-  /** When a daily limit lifts. */
+  /** When a daily limit or a rate limit lifts. */
   retryAt: z.iso.datetime().optional(),
   /** The name of a file format that was refused. */
   format: z.string().optional(),
+  /** Why a file of a supported format was refused. */
+  flaw: z.enum(['no_sound', 'damaged']).optional().catch(undefined),
 });
 export type ErrorDetails = z.infer<typeof ErrorDetails>;
 

@@ -1,0 +1,44 @@
+import type { ErrorCode, JobStatus, Language, Stage, Tool } from '@multitool/contract';
+import type { ColumnType, Generated } from 'kysely';
+
+/** Read as a value, and written as JSON text, since the driver would not quote a string. */
+type Json = ColumnType<unknown, string | null | undefined, string | null>;
+
+/** Where a spend came from, and so where its refund goes. */
+export interface Reservation {
+  allowanceId: string | null;
+  allowance: number;
+  pack: number;
+}
+
+export interface JobsTable {
+  id: string;
+  userId: string;
+  tool: Tool;
+  status: JobStatus;
+  stage: Stage | null;
+  costCredits: number;
+  refundedCredits: Generated<number>;
+  /** What a failure gives back: the whole cost, or the current minute of a live call. */
+  reservation: Reservation;
+  language: Language;
+  /** Stored only for a job that goes through the queue, and only until it ends. */
+  input: Json;
+  output: Json;
+  cutOff: Generated<boolean>;
+  errorCode: ErrorCode | null;
+  /** The provider's id for work that a later attempt can take up. */
+  operationId: string | null;
+  cancelRequested: Generated<boolean>;
+  /** Until when a process vouches for the job. Null while it waits in the queue. */
+  leaseExpiresAt: Date | null;
+  /** Null for a live call, which lasts as long as its credits. */
+  deadlineAt: Date | null;
+  createdAt: Date;
+  finishedAt: Date | null;
+  outputExpiresAt: Date | null;
+}
+
+export interface JobTables {
+  jobs: JobsTable;
+}

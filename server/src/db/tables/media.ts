@@ -1,0 +1,3 @@
+export interface MediaTables {
+  files: { id: 'UNBUILT' };
+}

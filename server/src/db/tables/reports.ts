@@ -1,0 +1,3 @@
+export interface ReportTables {
+  reports: { id: 'UNBUILT' };
+}

@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import Fastify, { LogController } from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { AppError } from '../errors.ts';
+import type { Services } from '../services.ts';
+import type { App } from './app.ts';
+import { errorHandler } from './error-handler.ts';
+
+/** Fastify with our parsing, errors and request log, and no routes yet. */
+export function createApp(
+  { log, monitoring }: Pick<Services, 'log' | 'monitoring'>,
+  trustProxy: string | undefined,
+): App {
+  const sendError = errorHandler(monitoring);
+  const app = Fastify({
+    loggerInstance: log,
+    // Fastify's own lines hold the URL and the client's address.
+    logController: new LogController({
+      disableRequestLogging: true,
+      requestIdLogLabel: 'requestId',
+    }),
+    genReqId: () => randomUUID(),
+    trustProxy,
+    // Drops a client that has neither sent nor read anything for this long.
+    connectionTimeout: 120_000,
+    frameworkErrors: sendError,
+    return503OnClosing: false,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new AppError('not_found', 'No such route');
+  });
+  acceptEmptyJson(app);
+  monitoring.watchRequests(app);
+  app.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
+    const ms = Math.round(reply.elapsedTime);
+    log.info({ method, route: routeOptions.url, status: reply.statusCode, ms }, 'request');
+    done();
+  });
+  return app;
+}
+
+/** Many clients label every request as JSON, also one that has no body. */
+function acceptEmptyJson(app: App): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => {
+      if (body === '') done(null, undefined);
+      else void parse(request, body, done);
+    },
+  );
+}

@@ -1,0 +1,57 @@
+import { hash, randomBytes } from 'node:crypto';
+import type { InstallRequest, Registration } from '@multitool/contract';
+import type { Database } from '../db/database.ts';
+
+export interface User {
+  id: string;
+  walletId: string;
+  locale: string;
+}
+
+/** An install id proves nothing, so each registration is a new user with an empty wallet. */
+export async function register(
+  db: Database,
+  install: InstallRequest,
+  now: Date,
+): Promise<Registration> {
+  const token = randomBytes(32).toString('base64url');
+  const user = await db
+    .with('wallet', (query) =>
+      query.insertInto('wallets').values({ updatedAt: now }).returning('id'),
+    )
+    .insertInto('users')
+    .values((eb) => ({
+      ...install,
+      walletId: eb.selectFrom('wallet').select('id'),
+      tokenHash: hash('sha256', token),
+      createdAt: now,
+    }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return { token, anonUserId: user.id };
+}
+
+export function findUserByToken(db: Database, token: string): Promise<User | undefined> {
+  return db
+    .selectFrom('users')
+    .select(['id', 'walletId', 'locale'])
+    .where('tokenHash', '=', hash('sha256', token))
+    .executeTakeFirst();
+}
+
+/**
+ * Stops a user from starting jobs, or with `null` lets them again. False if there is no such user.
+ * The mark is on the wallet, so that reinstalling and restoring does not shake it off.
+ */
+export async function setSuspendedAt(
+  db: Database,
+  userId: string,
+  suspendedAt: Date | null,
+): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('wallets')
+    .set({ suspendedAt })
+    .where('id', '=', db.selectFrom('users').select('walletId').where('id', '=', userId))
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
