@@ -1,5 +1,6 @@
 export * from './account.ts';
 export * from './costs.ts';
+export * from './direction.ts';
 export * from './errors.ts';
 export * from './jobs.ts';
 export * from './languages.ts';
