@@ -1,5 +1,6 @@
 import type { Token } from 'markdown-it';
 import { inlinesFrom, type Sources } from './inlines.ts';
+import { paragraphsFrom } from './paragraphs.ts';
 import type { Alignment, Block, Cell, Inline, ListItem } from './tree.ts';
 
 /** A token, with what lies between it and its closing token. */
@@ -67,26 +68,6 @@ function codeFrom({ info, content }: Token): Block {
   const language = /^[\w+#.-]+/.exec(info.trim())?.[0] ?? '';
   const text = content.replace(/\n$/, '');
   return language === 'math' ? { type: 'maths', tex: text } : { type: 'code', language, text };
-}
-
-/** A displayed formula stands on its own, so it divides the paragraph that it was written in. */
-function paragraphsFrom(inlines: Inline[]): Block[] {
-  const blocks: Block[] = [];
-  let start = 0;
-  for (const [index, inline] of inlines.entries()) {
-    if (inline.type !== 'maths' || !inline.display) continue;
-    blocks.push(...trimmedParagraph(inlines.slice(start, index)));
-    blocks.push({ type: 'maths', tex: inline.tex });
-    start = index + 1;
-  }
-  return blocks.concat(trimmedParagraph(inlines.slice(start)));
-}
-
-function trimmedParagraph(inlines: Inline[]): Block[] {
-  const shows = (inline: Inline) =>
-    inline.type === 'text' ? inline.text.trim() !== '' : inline.type !== 'break';
-  const children = inlines.slice(inlines.findIndex(shows), inlines.findLastIndex(shows) + 1);
-  return children.length > 0 ? [{ type: 'paragraph', children }] : [];
 }
 
 function itemFrom({ branches }: Branch): ListItem {

@@ -1,4 +1,6 @@
 export { isSafeLink, siteOf } from './links.ts';
+export { paragraphsFrom } from './paragraphs.ts';
 export { parseMarkdown } from './parse.ts';
-export { directionOfBlocks, plainText, spokenText, titleOf } from './plain-text.ts';
+export * from './plain-text.ts';
 export type * from './tree.ts';
+export { writeMarkdown } from './write.ts';

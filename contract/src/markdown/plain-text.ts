@@ -105,3 +105,11 @@ export function titleOf(markdown: string): string | undefined {
 export function directionOfBlocks(blocks: Block[], surroundings?: Direction): Direction {
   return directionOf(readBlocks(blocks, PROSE_ONLY), surroundings);
 }
+
+export function directionOfInlines(inlines: Inline[], surroundings: Direction): Direction {
+  return directionOf(readInlines(inlines, PROSE_ONLY), surroundings);
+}
+
+export function textOfInlines(inlines: Inline[]): string {
+  return readInlines(inlines, WRITTEN);
+}
