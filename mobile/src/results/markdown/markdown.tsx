@@ -1,0 +1,57 @@
+import type { Citation } from '@multitool/contract';
+import { isSafeLink } from '@multitool/contract/markdown';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, useWindowDimensions } from 'react-native';
+import { EnrichedMarkdownText } from 'react-native-enriched-markdown';
+import { useDirection } from '../../ui/direction.ts';
+import { useTheme } from '../../ui/theme.ts';
+import { useAttempt } from '../../ui/toast.tsx';
+import { markdownLabels } from './markdown-labels.ts';
+import { markdownStyle } from './markdown-style.ts';
+import { citationLink, nativeMarkdown } from './native-markdown.ts';
+import { tidyUnfinished } from './unfinished.ts';
+
+interface MarkdownProps {
+  text: string;
+  /** Whether more of the text is still to come. */
+  streaming?: boolean;
+  citations?: readonly Citation[];
+  onCitationPress?: (citation: Citation) => void;
+}
+
+/** A model's answer, drawn natively and selectable. */
+export function Markdown({ text, streaming = false, citations, onCitationPress }: MarkdownProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const interfaceDirection = useDirection();
+  const attempt = useAttempt();
+
+  const style = useMemo(() => markdownStyle(colors), [colors]);
+  const labels = useMemo(() => markdownLabels(t), [t]);
+  const markdown = useMemo(() => {
+    const shown = streaming ? tidyUnfinished(text) : text;
+    return nativeMarkdown(shown, { citations, interfaceDirection, fontScale });
+  }, [text, streaming, citations, interfaceDirection, fontScale]);
+
+  function open({ url }: { url: string }) {
+    const citation = citations?.find((source) => citationLink(source) === url);
+    if (citation) onCitationPress?.(citation);
+    else if (isSafeLink(url)) attempt(() => Linking.openURL(url));
+  }
+
+  return (
+    <EnrichedMarkdownText
+      {...labels}
+      flavor="github"
+      markdown={markdown}
+      markdownStyle={style}
+      streamingAnimation={streaming}
+      onLinkPress={open}
+      enableLinkPreview={false}
+      enableTaskListItemToggle={false}
+      lineBreakStrategyIOS="hangul-word"
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import type { Citation, Direction } from '@multitool/contract';
+import {
+  directionOfBlocks,
+  directionOfInlines,
+  parseMarkdown,
+  writeMarkdown,
+  type Block,
+  type Cell,
+  type Inline,
+} from '@multitool/contract/markdown';
+import { embed, isolateLeftToRight, markLines } from './direction-marks.ts';
+import { liftWideBlocks } from './wide-blocks.ts';
+
+export const CITATION_SCHEME = 'citation:';
+
+export const citationLink = ({ index }: Citation) => `${CITATION_SCHEME}${index}`;
+
+interface Setting {
+  citations?: readonly Citation[];
+  interfaceDirection: Direction;
+  fontScale: number;
+}
+
+/**
+ * Rewrites a model's Markdown for the native view. Left to its own parser, the view would load
+ * images, drop HTML, miss `\( \)` and CJK emphasis, and strike out the middle of `~5~`.
+ */
+export function nativeMarkdown(text: string, setting: Setting): string {
+  const { citations, interfaceDirection, fontScale } = setting;
+  const blocks = liftWideBlocks(parseMarkdown(text, citations), fontScale);
+  const textDirection = directionOfBlocks(blocks);
+
+  function adaptCell(cell: Cell, tableDirection: Direction): Cell {
+    const direction = directionOfInlines(cell.children, tableDirection);
+    const children = adaptLines(cell.children, direction).map(breakAsCharacter);
+    return {
+      ...cell,
+      children: direction === interfaceDirection ? children : embed(children, direction),
+    };
+  }
+
+  function adaptLines(inlines: Inline[], direction: Direction): Inline[] {
+    return markLines(adaptInlines(inlines, direction), direction, interfaceDirection);
+  }
+
+  // A list or a quote has one direction throughout, so that its markers stay on one side.
+  function adapt(block: Block, direction: Direction): Block {
+    const adaptAll = (inside: Block[]) => inside.map((child) => adapt(child, direction));
+    const adaptRow = (row: Cell[]) => row.map((cell) => adaptCell(cell, direction));
+    switch (block.type) {
+      case 'paragraph':
+      case 'heading':
+        return { ...block, children: adaptLines(block.children, direction) };
+      case 'quote':
+        return { ...block, blocks: adaptAll(block.blocks) };
+      case 'list':
+        return {
+          ...block,
+          items: block.items.map((item) => ({ ...item, blocks: adaptAll(item.blocks) })),
+        };
+      case 'table':
+        return { ...block, header: adaptRow(block.header), rows: block.rows.map(adaptRow) };
+      default:
+        return block;
+    }
+  }
+
+  return writeMarkdown(
+    blocks.map((block) => adapt(block, directionOfBlocks([block], textDirection))),
+  );
+}
+
+function adaptInlines(inlines: Inline[], direction: Direction): Inline[] {
+  return inlines.flatMap((inline): Inline | Inline[] => {
+    if (inline.type === 'citation') return chipOf(inline.citation);
+    if (inline.type === 'code' && direction === 'rtl') return isolateLeftToRight(inline);
+    if (!('children' in inline)) return inline;
+    return { ...inline, children: adaptInlines(inline.children, direction) };
+  });
+}
+
+/** The spaces inside widen the target, and the thin one keeps it off its neighbour. */
+function chipOf(citation: Citation): Inline[] {
+  const label: Inline = { type: 'text', text: `\u00A0${citation.index}\u00A0` };
+  return [
+    { type: 'text', text: '\u202F' },
+    { type: 'link', url: citationLink(citation), children: [label] },
+  ];
+}
+
+/** The native parser has no `<br>`. */
+const breakAsCharacter = (inline: Inline): Inline =>
+  inline.type === 'break' ? { type: 'text', text: '\n' } : inline;
