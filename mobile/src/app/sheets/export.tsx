@@ -1,0 +1,1 @@
+export { ExportSheet as default } from '../../results/export/export-sheet.tsx';
