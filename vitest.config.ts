@@ -15,6 +15,7 @@ export default defineConfig({
         },
       },
       { test: { ...timeouts, name: 'fixtures', include: ['test/fixtures/**/*.test.ts'] } },
+      { test: { ...timeouts, name: 's3', include: ['test/s3/**/*.test.ts'] } },
       {
         test: {
           name: 'e2e',

@@ -1,5 +1,13 @@
+import { buffer } from 'node:stream/consumers';
 import type { MediaPath } from '@multitool/contract';
+import { addHours } from 'date-fns/addHours';
+import { fileTypeFromBuffer } from 'file-type';
+import { AppError } from '../errors.ts';
 import type { MediaPart } from '../models/model-call.ts';
+import { filesOf, keepFile, storeFile, type MediaContext } from './files.ts';
+import { isMedia } from './formats.ts';
+import { KEEP_HOURS } from './retention.ts';
+import { noSuchUpload } from './uploads.ts';
 
 export interface Photo extends MediaPart {
   width: number;
@@ -18,4 +26,39 @@ export interface JobMedia {
   readRecording: (uploadId: string) => Promise<Recording>;
   /** Stores `<name>.<extension>`, with the extension read from the bytes. */
   saveOutput: (name: string, bytes: Buffer) => Promise<MediaPath>;
+}
+
+export function jobMedia(context: MediaContext, job: { id: string; userId: string }): JobMedia {
+  const { db, media, now } = context;
+  const { id: jobId, userId } = job;
+
+  async function readUpload(id: string) {
+    const file = await filesOf(db, userId, now()).where('id', '=', id).executeTakeFirst();
+    if (!file) throw noSuchUpload();
+    return { ...file, bytes: await buffer(await media.store.read(file.id)) };
+  }
+
+  return {
+    async readPhoto(uploadId) {
+      const { mimeType, bytes, width, height } = await readUpload(uploadId);
+      if (width === null || height === null) throw noSuchUpload();
+      return { mimeType, bytes, width, height };
+    },
+    async readRecording(uploadId) {
+      const { mimeType, bytes, durationSeconds } = await readUpload(uploadId);
+      if (durationSeconds === null) throw noSuchUpload();
+      return { mimeType, bytes, durationSeconds };
+    },
+    async saveOutput(baseName, bytes) {
+      const type = await fileTypeFromBuffer(bytes);
+      if (!type || !isMedia(type)) {
+        throw new AppError('failed', "The model's file is no picture, sound or video");
+      }
+      const name = `${baseName}.${type.ext}`;
+      const file = { userId, jobId, name, mimeType: type.mime, size: bytes.length };
+      const id = await storeFile(context, { ...file, purpose: 'output' }, bytes);
+      await keepFile(db, id, addHours(now(), KEEP_HOURS.waitingOutput));
+      return `/media/${jobId}/${name}`;
+    },
+  };
 }

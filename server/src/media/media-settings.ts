@@ -1,9 +1,14 @@
+import { LIMITS, MEGABYTE } from '@multitool/contract';
 import * as z from 'zod';
 
 export const MediaSettings = z.object({
   MEDIA_DIR: z.string().default('.data/media'),
   /** How much one user's uploads may take up at a time. */
-  UPLOAD_QUOTA_MB: z.coerce.number().positive().default(500),
+  UPLOAD_QUOTA_MB: z.coerce
+    .number()
+    .int()
+    .min(LIMITS.audioBytes / MEGABYTE)
+    .default(500),
 });
 export type MediaSettings = z.infer<typeof MediaSettings>;
 
