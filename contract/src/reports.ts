@@ -20,3 +20,8 @@ export const ReportRequest = z.object({
   content: userText(LIMITS.reportContentCharacters).optional(),
 });
 export type ReportRequest = z.infer<typeof ReportRequest>;
+
+export interface ReportReceipt {
+  id: string;
+  status: 'sent';
+}
