@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { databaseUnreachable } from '../../server/src/open-services.ts';
 
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 
@@ -26,19 +27,19 @@ export async function runStatement(url: string, statement: string): Promise<void
 
 const NO_SUCH_DATABASE = '3D000';
 const CREATED_MEANWHILE = ['42P04', '23505'];
+const ADVICE =
+  'Start it and run `sudo -u postgres createuser --createdb $USER`, or set DATABASE_URL.';
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
-  try {
-    await runStatement(url, 'select 1');
-  } catch (error) {
-    if (codeOf(error) !== NO_SUCH_DATABASE) throw error;
-    const name = pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
-    await runStatement(withDatabase(url, 'postgres'), `create database ${name}`).catch(
-      (refusal: unknown) => {
-        if (!CREATED_MEANWHILE.includes(codeOf(refusal))) throw refusal;
-      },
-    );
-  }
+  const name = pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
+  await runStatement(url, 'select 1')
+    .catch((error: unknown) => {
+      if (codeOf(error) !== NO_SUCH_DATABASE) throw error;
+      return runStatement(withDatabase(url, 'postgres'), `create database ${name}`);
+    })
+    .catch((error: unknown) => {
+      if (!CREATED_MEANWHILE.includes(codeOf(error))) throw databaseUnreachable(error, ADVICE);
+    });
 }
 
 function codeOf(error: unknown): string {

@@ -15,3 +15,8 @@ export class AppError extends Error {
     this.details = details;
   }
 }
+
+/** A reason not to start, in words that tell the operator what to do. */
+export class StartupError extends Error {
+  override readonly name = 'StartupError';
+}

@@ -1,11 +1,16 @@
 import { randomBytes } from 'node:crypto';
-import { postgresUrl, runStatement, withDatabase } from '../../dev/server/local-database.ts';
+import {
+  createDatabaseIfMissing,
+  postgresUrl,
+  runStatement,
+  withDatabase,
+} from '../../dev/server/local-database.ts';
 
 /** An empty database, and the way to remove it. */
 export async function createDatabase() {
   const name = `multitool_test_${randomBytes(6).toString('hex')}`;
   const server = withDatabase(postgresUrl(), 'postgres');
-  await runStatement(server, `create database ${name}`);
+  await createDatabaseIfMissing(withDatabase(server, name));
   // No test crashes PostgreSQL itself, so none needs to wait for its disk.
   await runStatement(server, `alter database ${name} set synchronous_commit = off`);
   return {

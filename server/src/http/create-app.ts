@@ -1,15 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import Fastify, { LogController } from 'fastify';
-import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import Fastify, { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import * as z from 'zod';
 import { AppError } from '../errors.ts';
 import type { Services } from '../services.ts';
 import type { App } from './app.ts';
 import { errorHandler } from './error-handler.ts';
+import { parseInput } from './parse-input.ts';
+
+const JobParams = z.object({ jobId: z.guid().optional().catch(undefined) });
 
 /** Fastify with our parsing, errors and request log, and no routes yet. */
 export function createApp(
   { log, monitoring }: Pick<Services, 'log' | 'monitoring'>,
-  trustProxy: string | undefined,
+  trustProxy: string,
 ): App {
   const sendError = errorHandler(monitoring);
   const app = Fastify({
@@ -27,19 +31,26 @@ export function createApp(
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (data) => ({
+    value: parseInput(schema, data),
+  }));
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new AppError('not_found', 'No such route');
   });
   acceptEmptyJson(app);
   monitoring.watchRequests(app);
-  app.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
-    const ms = Math.round(reply.elapsedTime);
-    log.info({ method, route: routeOptions.url, status: reply.statusCode, ms }, 'request');
+  app.addHook('onResponse', (request, reply, done) => {
+    logRequest(request, reply);
     done();
   });
   return app;
+}
+
+function logRequest({ log, method, params, routeOptions }: FastifyRequest, reply: FastifyReply) {
+  const { jobId } = JobParams.parse(params ?? {});
+  const ms = Math.round(reply.elapsedTime);
+  log.info({ method, route: routeOptions.url, jobId, status: reply.statusCode, ms }, 'request');
 }
 
 /** Many clients label every request as JSON, also one that has no body. */

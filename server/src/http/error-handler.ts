@@ -25,7 +25,7 @@ const STATUS: Record<ErrorCode, number> = {
 export function errorHandler(monitoring: Monitoring) {
   return (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
     const refusal = error instanceof AppError ? error : refusalOf(error);
-    if (refusal) {
+    if (refusal && refusal.code !== 'failed') {
       send(reply, refusal);
     } else if (isPassingFault(error)) {
       request.log.warn({ err: error }, 'a connection failed');
@@ -44,12 +44,7 @@ function send(reply: FastifyReply, { code, message, details }: AppError, status 
 }
 
 /** Fastify's refusals in our own words, since its messages can quote the request. */
-function refusalOf({ validation, validationContext, statusCode }: FastifyError) {
-  const flaw = validation?.[0];
-  if (flaw) {
-    const place = `${validationContext ?? ''}${flaw.instancePath}`;
-    return new AppError('invalid_input', `${place}: ${flaw.message ?? 'Invalid'}`);
-  }
+function refusalOf({ statusCode }: FastifyError) {
   if (statusCode === 413) return new AppError('too_large', 'The request is too large');
   if (statusCode === 415) return new AppError('unsupported_media', 'Send application/json');
   if (statusCode === 400 || statusCode === 414) {

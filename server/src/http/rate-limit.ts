@@ -7,17 +7,21 @@ import type { Services } from '../services.ts';
 
 type Context = Pick<Services, 'db' | 'limits' | 'now'>;
 
-/** An `onRequest` hook that counts a signed-in user's requests, on whichever instance. */
+/** An `onRequest` hook that counts a user's requests, on whichever instance. */
 export function rateLimit(context: Context, name: keyof RateLimits) {
-  return (request: FastifyRequest) => admit(context, name, request.user.id);
+  return (request: FastifyRequest) => countRequest(context, name, request.user.id);
 }
 
 /** The same for requests that come with no token. */
 export function rateLimitByAddress(context: Context, name: keyof RateLimits) {
-  return (request: FastifyRequest) => admit(context, name, networkOf(request.ip));
+  return (request: FastifyRequest) => countRequest(context, name, networkOf(request.ip));
 }
 
-async function admit({ db, limits, now }: Context, name: keyof RateLimits, who: string) {
+export async function countRequest(
+  { db, limits, now }: Context,
+  name: keyof RateLimits,
+  who: string,
+): Promise<void> {
   const { max, windowMs } = limits[name];
   const resetsAt = windowEnd(now(), windowMs);
   if ((await countUp(db, { name: `${name}:${who}`, amount: 1, resetsAt })) > max) {

@@ -1,8 +1,10 @@
 import { InstallRequest } from '@multitool/contract';
 import type { App } from '../http/app.ts';
 import { rateLimitByAddress } from '../http/rate-limit.ts';
+import { cancelJobsOf } from '../jobs/cancel-job.ts';
+import type { Runner } from '../jobs/runner.ts';
 import type { Services } from '../services.ts';
-import { register } from './users.ts';
+import { deleteUser, register } from './users.ts';
 
 export function installRoute(app: App, services: Services): void {
   app.post(
@@ -10,4 +12,13 @@ export function installRoute(app: App, services: Services): void {
     { onRequest: rateLimitByAddress(services, 'installs'), schema: { body: InstallRequest } },
     ({ body }) => register(services.db, body, services.now()),
   );
+}
+
+export function deleteAccountRoute(app: App, services: Services, runner: Runner): void {
+  app.delete('/v1/account', async ({ user }, reply) => {
+    // First, so that what they have reserved is back in the wallet for a later Restore.
+    await cancelJobsOf(services, runner, user.id);
+    await deleteUser(services.db, user.id);
+    return reply.status(204).send();
+  });
 }

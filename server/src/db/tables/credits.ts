@@ -7,7 +7,7 @@ export type TallyName = 'jobs' | 'refunds' | 'outlines' | 'sandbox';
 export interface WalletsTable {
   id: Generated<string>;
   plan: Generated<Entitlement['plan']>;
-  /** As the billing provider last gave it. `statusAt` adds what the clock has changed since. */
+  /** As the billing provider last gave it. `currentStatus` adds what time has changed. */
   status: Generated<Entitlement['status']>;
   periodStart: Date | null;
   periodEnd: Date | null;

@@ -1,0 +1,84 @@
+import { utc } from '@date-fns/utc';
+import { PACK_PRODUCTS, PACK_SIZES, PaidPlan, PLAN_PRODUCTS } from '@multitool/contract';
+import { addMonths } from 'date-fns/addMonths';
+import * as z from 'zod';
+import { PLAN_MONTHS } from '../../credits/plan.ts';
+import type { Pack, Subscription } from '../billing-service.ts';
+
+const Sale = z.object({
+  original_customer_id: z.string(),
+  /** RevenueCat's own id. Null for access that was given in its dashboard. */
+  product_id: z.string().nullable(),
+  environment: z.string(),
+});
+
+export const SubscriptionRecord = Sale.extend({
+  id: z.string(),
+  current_period_starts_at: z.number(),
+  current_period_ends_at: z.number().nullable(),
+  gives_access: z.boolean(),
+  status: z.string(),
+  auto_renewal_status: z.string(),
+  total_revenue_in_usd: z.object({ gross: z.number() }),
+});
+
+export const PurchaseRecord = Sale.extend({
+  store: z.string(),
+  store_purchase_identifier: z.union([z.string(), z.number()]),
+  quantity: z.int(),
+  status: z.string(),
+});
+
+export const ProductRecord = z.object({
+  // Google Play adds the base plan, as in `plan_monthly:base`.
+  store_identifier: z.string().overwrite((id) => id.replace(/:.*/, '')),
+});
+
+const RENEWING = ['will_renew', 'will_change_product', 'has_already_renewed'];
+
+/** Undefined for a product that is not one of our plans. */
+export function subscriptionOf(
+  record: z.infer<typeof SubscriptionRecord>,
+  storeProduct: string | undefined,
+): Subscription | undefined {
+  const plan = PaidPlan.options.find((name) => PLAN_PRODUCTS[name] === storeProduct);
+  if (!plan) return undefined;
+
+  const start = record.current_period_starts_at;
+  const end = record.current_period_ends_at ?? start;
+  const isInGrace = record.status === 'in_grace_period';
+  // A store can add its own grace to the period, and ours runs from the end of what was paid for.
+  const paidUntil = addMonths(start, PLAN_MONTHS[plan], { in: utc }).getTime();
+  const statusWithAccess = isInGrace ? 'grace' : 'active';
+  return {
+    ...saleOf(record),
+    kind: 'subscription',
+    id: record.id,
+    plan,
+    status: record.gives_access ? statusWithAccess : 'expired',
+    periodStart: new Date(start),
+    periodEnd: new Date(isInGrace ? Math.min(end, paidUntil) : end),
+    willRenew: RENEWING.includes(record.auto_renewal_status),
+    paid: record.total_revenue_in_usd.gross > 0,
+  };
+}
+
+/** Undefined for a product that is not one of our packs. */
+export function packOf(
+  record: z.infer<typeof PurchaseRecord>,
+  storeProduct: string | undefined,
+): Pack | undefined {
+  const size = PACK_SIZES.find((credits) => PACK_PRODUCTS[credits] === storeProduct);
+  if (!size) return undefined;
+  return {
+    ...saleOf(record),
+    kind: 'pack',
+    id: `${record.environment}:${record.store}:${record.store_purchase_identifier}`,
+    credits: size * record.quantity,
+    refunded: record.status !== 'owned',
+  };
+}
+
+function saleOf(record: z.infer<typeof Sale>) {
+  return { buyerId: record.original_customer_id, sandbox: record.environment !== 'production' };
+}

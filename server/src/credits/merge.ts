@@ -1,0 +1,24 @@
+import { collectPackDebt } from './packs.ts';
+import { isGranted } from './plan.ts';
+import { addToTally, tally } from './tallies.ts';
+import type { Wallet } from './wallet.ts';
+
+/** Moves all that one wallet holds and owes into another. The caller moves the saved ledger too. */
+export function mergeWallet(kept: Wallet, merged: Wallet): void {
+  kept.allowanceRemaining += merged.allowanceRemaining;
+  kept.packRemaining += merged.packRemaining;
+  kept.packDebt += merged.packDebt;
+  kept.newEntries.push(...merged.newEntries.map((entry) => ({ ...entry, walletId: kept.id })));
+  kept.suspendedAt ??= merged.suspendedAt;
+  kept.updatedAt = kept.now;
+
+  if (merged.grantedFor && !isGranted(kept, merged.grantedFor)) {
+    kept.grantedFor = merged.grantedFor;
+    kept.allowanceId = merged.allowanceId;
+    kept.allowanceWithheld = merged.allowanceWithheld;
+  }
+  for (const name of ['refunds', 'outlines', 'sandbox'] as const) {
+    addToTally(kept, name, tally(merged, name));
+  }
+  collectPackDebt(kept);
+}

@@ -1,0 +1,82 @@
+import type { ErrorCode } from '@multitool/contract';
+import { millisecondsInDay } from 'date-fns/constants';
+import { refund } from '../credits/spending.ts';
+import { lockWallet, savingWallet } from '../credits/wallet-store.ts';
+import type { Database } from '../db/database.ts';
+import type { Usage } from '../models/model-call.ts';
+import type { Services } from '../services.ts';
+import { countRefund } from './job-limits.ts';
+import {
+  JOB_COLUMNS,
+  requireJob,
+  toJson,
+  updateUnfinished,
+  type JobKey,
+  type JobRow,
+} from './job-rows.ts';
+
+const UNCOLLECTED_OUTPUT_MS = 30 * millisecondsInDay;
+
+export interface Outcome {
+  status: 'succeeded' | 'failed' | 'canceled';
+  errorCode?: ErrorCode;
+  /** If left out, what was last saved stays. */
+  output?: unknown;
+  cutOff?: boolean;
+}
+
+/**
+ * The one way that a job ends, and the only code that refunds. A failure gets the job's
+ * reservation back, and so does a cancel before any output. A job that has ended stays as it is.
+ */
+export async function endJob(
+  { db, log, now }: Pick<Services, 'db' | 'log' | 'now'>,
+  job: JobKey,
+  outcome: Outcome,
+  usage: Usage[] = [],
+): Promise<JobRow> {
+  const end = outcome.status === 'succeeded' ? markEnded : markEndedAndRefund;
+  const ended = await end(db, job, outcome, now());
+  if (!ended) return requireJob(db, job);
+
+  const { id: jobId, tool, status, errorCode, costCredits, refundedCredits } = ended;
+  const ms = now().getTime() - ended.createdAt.getTime();
+  log.info(
+    { jobId, tool, status, errorCode, costCredits, refundedCredits, ms, usage },
+    'job ended',
+  );
+  return ended;
+}
+
+function markEnded(db: Database, job: JobKey, outcome: Outcome, now: Date) {
+  return updateUnfinished(db, job.id)
+    .set({
+      ...outcome,
+      output: outcome.errorCode === 'refused' ? null : toJson(outcome.output),
+      input: null,
+      stage: null,
+      finishedAt: now,
+      outputExpiresAt: new Date(now.getTime() + UNCOLLECTED_OUTPUT_MS),
+    })
+    .returning([...JOB_COLUMNS, 'reservation'])
+    .executeTakeFirst();
+}
+
+function markEndedAndRefund(db: Database, job: JobKey, outcome: Outcome, now: Date) {
+  return db.transaction().execute(async (trx) => {
+    const wallet = await lockWallet(trx, job.userId, now);
+    const ended = await markEnded(trx, job, outcome, now);
+    if (!ended || (ended.status === 'canceled' && ended.output !== null)) return ended;
+
+    const refundedCredits = ended.reservation.allowance + ended.reservation.pack;
+    const refunded = { ...ended, refundedCredits };
+    refund(wallet, ended.reservation, ended);
+    countRefund(wallet, refunded);
+    await savingWallet(trx, wallet)
+      .updateTable('jobs')
+      .set({ refundedCredits })
+      .where('id', '=', job.id)
+      .execute();
+    return refunded;
+  });
+}
