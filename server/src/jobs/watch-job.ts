@@ -9,7 +9,9 @@ import { workInRow } from './progress.ts';
 import type { Run } from './run.ts';
 import type { Runner } from './runner.ts';
 
-const POLL_MS = 250;
+// A queued job usually starts within moments, so the first looks come quickly.
+const FIRST_POLL_MS = 20;
+const SLOWEST_POLL_MS = 320;
 
 /** Answers with a job's events, from its start until it ends or the reader leaves. */
 export async function watchJob(
@@ -40,10 +42,12 @@ export async function watchJob(
 async function relay(db: Database, runner: Runner, first: JobRow, response: ServerResponse) {
   const stream = openJobStream(response, first);
   let job = first;
+  let pause = FIRST_POLL_MS;
 
   async function pollRow() {
     stream.show(workInRow(job));
-    await sleep(POLL_MS);
+    await sleep(pause);
+    pause = Math.min(2 * pause, SLOWEST_POLL_MS);
     return retryPassingFaults(() => requireJob(db, job));
   }
 
