@@ -33,7 +33,7 @@ function isMathsBetweenDollars(inside: string, before: string, after: string): b
 // Each pattern gives up at the next opening delimiter, so no text is searched twice.
 const NOTATIONS: Notation[] = [
   {
-    pattern: /\$\$((?:\\[^]|[^\\$`])+)\$\$(?!\$)/y,
+    pattern: /\$\$(?!\$)((?:\\[^]|[^\\$`]|\$(?!\$))+)\$\$(?!\$)/y,
     display: true,
     isMaths: (inside) => !ENDS_A_PHRASE.test(inside),
   },
@@ -47,6 +47,14 @@ const NOTATIONS: Notation[] = [
   },
 ];
 
+/** A model's `20%` means per cent, where TeX would take the rest of the formula for a comment. */
+export function tidyTex(tex: string): string {
+  return tex
+    .replace(/(\d)%/g, '$1\\%')
+    .trim()
+    .replace(/(?<!\\)\\$/, '');
+}
+
 /** The formula that opens at a position, unless the signs there are prices or plain brackets. */
 export function formulaAt(text: string, start: number): Formula | undefined {
   for (const { pattern, display, isMaths } of NOTATIONS) {
@@ -55,7 +63,7 @@ export function formulaAt(text: string, start: number): Formula | undefined {
     if (!inside?.trim()) continue;
     const end = pattern.lastIndex;
     if (isMaths(inside, text.substring(start - 2, start), text.charAt(end))) {
-      return { tex: inside.trim(), display, end };
+      return { tex: tidyTex(inside), display, end };
     }
   }
   return undefined;

@@ -1,5 +1,5 @@
 import type { MarkdownIt, StateBlock, StateCore, StateInline } from 'markdown-it';
-import { formulaAt } from './formulas.ts';
+import { formulaAt, tidyTex } from './formulas.ts';
 
 const CLOSING_DELIMITERS: Record<string, string> = { $$: '$$', '\\[': '\\]' };
 // The parser has replaced every null character by the time this one is put in.
@@ -31,7 +31,7 @@ function blockMaths(state: StateBlock, first: number, end: number, silent: boole
     if (!line.includes(opening) && !line.includes(closing)) continue;
     if (line.indexOf(closing) !== line.length - 2) return false;
     if (silent) return true;
-    state.push('display_maths', '', 0).content = lines.join('\n').slice(2, -2).trim();
+    state.push('display_maths', '', 0).content = tidyTex(lines.join('\n').slice(2, -2));
     state.line = next + 1;
     return true;
   }

@@ -1,4 +1,4 @@
-import markdownIt, { type StateInline } from 'markdown-it';
+import markdownIt, { type StateBlock, type StateInline } from 'markdown-it';
 import cjkFriendlyEmphasis from 'markdown-it-cjk-friendly';
 import type { Citation } from '../tools/writing.ts';
 import { blocksFrom } from './blocks.ts';
@@ -21,8 +21,17 @@ function citationMark(state: StateInline, silent: boolean): boolean {
   return true;
 }
 
+/**
+ * Ends a quote at its first line with no `>`. CommonMark lets a quote run on, but looking ahead for
+ * that takes the library quadratic time: half a minute for 100,000 characters.
+ */
+function endOfQuote(state: StateBlock, _line: number, _end: number, silent: boolean): boolean {
+  return silent && state.parentType === 'blockquote';
+}
+
 const parser = markdownIt({ html: false, linkify: true }).use(cjkFriendlyEmphasis).use(mathsRules);
 parser.inline.ruler.before('link', 'citation', citationMark);
+parser.block.ruler.push('end_of_quote', endOfQuote, { alt: ['blockquote'] });
 // Every link is parsed, so that an unsafe one can be reduced to its label.
 parser.validateLink = () => true;
 

@@ -5,7 +5,9 @@ type Place = 'paragraph' | 'heading' | 'cell';
 const DELIMITERS: Record<Style, string> = { strong: '**', emphasis: '*', strike: '~~' };
 const LINE_BREAKS: Record<Place, string> = { paragraph: '\\\n', heading: ' ', cell: '<br>' };
 
-const MARKUP = /[\\`*[\]<$|~]|&(?=#?\w+;)|(?<![a-z\d])_|_(?![a-z\d])/gi;
+const MARKUP = /[\\`*[<$|~]|&(?=#?\w+;)|(?<![a-z\d])_|_(?![a-z\d])/gi;
+// A closing bracket is escaped only where it must be, since `\[ \]` also reads as a formula.
+const MARKUP_IN_A_LABEL = new RegExp(`]|${MARKUP.source}`, 'gi');
 const FIRST_LETTER = /^[^\s\p{P}]/u;
 const LAST_LETTER = /[^\s\p{P}$<`|~]$/u;
 // Most parsers ignore these delimiters when a letter touches them, as it does in `は**「食後」**に`.
@@ -35,6 +37,8 @@ export function writeTex(tex: string): string {
     .replace(/(\\(?:begin|end)\{\w+|\\operatorname|\\tag)?\*/g, (star, name?: string) =>
       name ? star : '\\ast ',
     )
+    .replace(/(?<!\\)\$([^$]*)\$/g, '\\($1\\)')
+    .replace(/(?<!\\)\$/g, '\\$&')
     .replaceAll('](', '] (')
     .trim();
 }
@@ -47,10 +51,10 @@ function writeFormula(tex: string, place: Place): string {
 const writeLink = (label: string, url: string) =>
   `[${label}](${url.replace(/[()\\]/g, '\\$&').replace(/[\s<>|`]/g, encodeURIComponent)})`;
 
-function writeInline(inline: Inline, place: Place): string {
+function writeInline(inline: Inline, place: Place, markup: RegExp): string {
   switch (inline.type) {
     case 'text':
-      return inline.text.replace(MARKUP, '\\$&').replace(/\n/g, reference);
+      return inline.text.replace(markup, '\\$&').replace(/\n/g, reference);
     case 'code':
       return writeCode(inline.text, place);
     case 'maths':
@@ -58,19 +62,25 @@ function writeInline(inline: Inline, place: Place): string {
     case 'break':
       return LINE_BREAKS[place];
     case 'citation':
-      return writeLink(`\\[${inline.citation.index}\\]`, inline.citation.url);
+      return writeLink(`[${inline.citation.index}]`, inline.citation.url);
     case 'link':
-      return writeLink(writeInlines(inline.children, place), inline.url);
+      return writeLink(writeInlines(inline.children, place, MARKUP_IN_A_LABEL), inline.url);
     default: {
-      const inside = writeInlines(inline.children, place).replace(/^\s|[^\S\n]$/g, reference);
+      const inside = writeInlines(inline.children, place, markup).replace(
+        /^\s|[^\S\n]$/g,
+        reference,
+      );
       return inside && DELIMITERS[inline.type] + inside + DELIMITERS[inline.type];
     }
   }
 }
 
-export function writeInlines(inlines: Inline[], place: Place): string {
+export function writeInlines(inlines: Inline[], place: Place, markup = MARKUP): string {
   const parts = inlines
-    .map((inline) => ({ isText: inline.type === 'text', source: writeInline(inline, place) }))
+    .map((inline) => ({
+      isText: inline.type === 'text',
+      source: writeInline(inline, place, markup),
+    }))
     .filter(({ source }) => source);
   const markupAt = (index: number) => (parts[index]?.isText ? '' : (parts[index]?.source ?? ''));
 
