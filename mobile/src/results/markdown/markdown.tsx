@@ -6,7 +6,7 @@ import { Linking, useWindowDimensions } from 'react-native';
 import { EnrichedMarkdownText } from 'react-native-enriched-markdown';
 import { useDirection } from '../../ui/direction.ts';
 import { useTheme } from '../../ui/theme.ts';
-import { useAttempt } from '../../ui/toast.tsx';
+import { useAttempt } from '../../ui/use-attempt.ts';
 import { markdownLabels } from './markdown-labels.ts';
 import { markdownStyle } from './markdown-style.ts';
 import { citationLink, nativeMarkdown } from './native-markdown.ts';

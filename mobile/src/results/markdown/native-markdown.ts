@@ -32,7 +32,7 @@ export function nativeMarkdown(text: string, setting: Setting): string {
 
   function adaptCell(cell: Cell, tableDirection: Direction): Cell {
     const direction = directionOfInlines(cell.children, tableDirection);
-    const children = adaptLines(cell.children, direction).map(breakAsCharacter);
+    const children = adaptLines(cell.children, direction).flatMap(forCell);
     return {
       ...cell,
       children: direction === interfaceDirection ? children : embed(children, direction),
@@ -88,6 +88,10 @@ function chipOf(citation: Citation): Inline[] {
   ];
 }
 
-/** The native parser has no `<br>`. */
-const breakAsCharacter = (inline: Inline): Inline =>
-  inline.type === 'break' ? { type: 'text', text: '\n' } : inline;
+/** In a cell, the native parser knows no `<br>`, and shows the backslash of a bar inside code. */
+function forCell(inline: Inline): Inline[] {
+  if (inline.type === 'break') return [{ type: 'text', text: '\n' }];
+  if (inline.type !== 'code') return [inline];
+  const pieces = inline.text.split(/(\|+)/).filter(Boolean);
+  return pieces.map((text) => ({ type: text.startsWith('|') ? 'text' : 'code', text }));
+}

@@ -1,28 +1,31 @@
-import remend, { isWithinCodeBlock } from 'remend';
+const FENCE = /^[ >]*(```|~~~)/gm;
+const OPEN_BRACKET_FORMULA = /\\\((?![^]*\\\))[^]*|\\\[(?![^]*\\\])[^]*/;
+// An amount such as `$5` or `$5m` opens nothing.
+const OPEN_DOLLAR_FORMULA = /(?<!\S)\$(?!\d+[kmb])(\d*[a-z\\(][^$\n]*)?$/;
+const OPEN_LINK = /!?\[([^[\]\n]*)\]\([^\s)]*$/;
+// Signs whose meaning depends on what follows. A lone dash would make the line above a heading.
+const UNDECIDED_SIGNS = /([*`\\]{1,3}|\n *-{1,2} ?)$/;
 
-const OPEN_BRACKET_FORMULA = /\\\((?![^]*\\\))|\\\[(?![^]*\\\])|\\$/;
-const OPEN_DOLLAR_FORMULA = /(?<!\S)\$(?:\d*[a-z\\(][^$\n]*)?$/;
+const isOpen = (text: string, delimiter: RegExp) => (text.match(delimiter)?.length ?? 0) % 2 === 1;
 
-/** Where a formula that has not closed yet begins in the last paragraph, or -1. */
-function openFormulaIn(paragraph: string): number {
-  const hasOpenDisplay = paragraph.split('$$').length % 2 === 0;
-  if (hasOpenDisplay) return paragraph.lastIndexOf('$$');
-  const bracket = paragraph.search(OPEN_BRACKET_FORMULA);
-  const dollar = paragraph.search(OPEN_DOLLAR_FORMULA);
-  return dollar >= 0 ? dollar : bracket;
+function withoutOpenFormula(paragraph: string): string {
+  if (isOpen(paragraph, /\$\$/g)) return paragraph.slice(0, paragraph.lastIndexOf('$$'));
+  return paragraph.replace(OPEN_BRACKET_FORMULA, '').replace(OPEN_DOLLAR_FORMULA, '');
 }
 
-/** An answer that is still arriving, with open emphasis closed and half a formula held back. */
+function withLastLineClosed(paragraph: string): string {
+  const line = paragraph.slice(paragraph.lastIndexOf('\n') + 1);
+  const code = isOpen(line, /`/g) ? '`' : '';
+  const bold = isOpen(line.replace(/`[^`]*`?/g, ''), /\*\*/g) ? '**' : '';
+  return paragraph.trimEnd() + code + bold;
+}
+
+/** An answer that is still arriving, with open bold and code closed and half a formula held back. */
 export function tidyUnfinished(text: string): string {
+  if (isOpen(text, FENCE) || text.endsWith('```')) return text;
   const start = Math.max(0, text.lastIndexOf('\n\n'));
-  const formula = openFormulaIn(text.slice(start));
-  const holdsBack = formula >= 0 && !isWithinCodeBlock(text, start + formula);
-  return remend(holdsBack ? text.slice(0, start + formula) : text, {
-    linkMode: 'text-only',
-    pendingInlineMarkers: true,
-    htmlTags: false,
-    katex: false,
-    singleTilde: false,
-    comparisonOperators: false,
-  });
+  const paragraph = withoutOpenFormula(text.slice(start))
+    .replace(OPEN_LINK, '$1')
+    .replace(UNDECIDED_SIGNS, '');
+  return text.slice(0, start) + withLastLineClosed(paragraph);
 }
