@@ -32,7 +32,7 @@ ul, ol { padding-inline-start: 1.9em; }
 li > p, li > ul, li > ol { margin-bottom: 0.3em; }
 li.open { list-style-type: '☐  '; }
 li.done { list-style-type: '☑  '; }
-a { color: #${INK.accent}; }
+a { color: #${INK.accent}; unicode-bidi: plaintext; }
 sup { font-size: 0.72em; line-height: 0; }
 sup a { text-decoration: none; }
 code, pre { font-family: Menlo, monospace; font-size: 0.88em; background: #${INK.tint}; border-radius: 4px; }

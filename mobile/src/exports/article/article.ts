@@ -7,6 +7,8 @@ import {
   writeMarkdown,
   type Block,
   type Inline,
+  type List,
+  type ListItem,
 } from '@multitool/contract/markdown';
 import { printable } from '../printable.ts';
 
@@ -36,24 +38,38 @@ export function paperFor(region: string | null): Paper {
 
 const text = (words: string): Inline => ({ type: 'text', text: printable(words) });
 
-function sourceLine({ index, title, url }: Citation): Block {
+function sourceItem({ title, url }: Citation): ListItem {
   const site = siteOf(url) ?? url;
   const name = title.trim() || site;
   const link: Inline = { type: 'link', url, children: [text(name)] };
-  const where = name === site ? [] : [text(` · ${site}`)];
-  return { type: 'paragraph', children: [text(`[${index}] `), link, ...where] };
+  const children = name === site ? [link] : [link, text(` · ${site}`)];
+  return { blocks: [{ type: 'paragraph', children }] };
 }
 
-function sourceList({ sources }: Article): Block[] {
-  const lines = sources?.citations.filter(({ url }) => isSafeLink(url)).map(sourceLine) ?? [];
-  if (!sources || lines.length === 0) return [];
-  return [{ type: 'heading', level: 2, children: [text(sources.heading)] }, ...lines];
+/** A gap in the numbers starts a new list, so that each source keeps the number of its marks. */
+function sourceLists(citations: readonly Citation[]): List[] {
+  const lists: List[] = [];
+  for (const [position, citation] of citations.entries()) {
+    const followsOn = citations[position - 1]?.index === citation.index - 1;
+    if (!followsOn) lists.push({ type: 'list', start: citation.index, items: [] });
+    lists.at(-1)?.items.push(sourceItem(citation));
+  }
+  return lists;
+}
+
+function sourcesSection({ sources }: Article): Block[] {
+  const citations = sources?.citations.filter(({ url }) => isSafeLink(url)) ?? [];
+  if (!sources || citations.length === 0) return [];
+  return [
+    { type: 'heading', level: 2, children: [text(sources.heading)] },
+    ...sourceLists(citations),
+  ];
 }
 
 /** What every format of an article shows: its text, then its sources. */
 export function contentOf(article: Article): { blocks: Block[]; direction: Direction } {
   const body = parseMarkdown(printable(article.text), article.sources?.citations);
-  return { blocks: [...body, ...sourceList(article)], direction: directionOfBlocks(body) };
+  return { blocks: [...body, ...sourcesSection(article)], direction: directionOfBlocks(body) };
 }
 
 /** Written afresh from the tree, so that no viewer of the file finds HTML or an image to load. */

@@ -1,25 +1,9 @@
 import type { Direction } from '@multitool/contract';
-import {
-  directionOfInlines,
-  type Block,
-  type Cell,
-  type List,
-  type Table as TableBlock,
-} from '@multitool/contract/markdown';
-import {
-  AlignmentType,
-  Paragraph,
-  Table,
-  TableBorders,
-  TableCell,
-  TableRow,
-  TextRun,
-  WidthType,
-  type IParagraphOptions,
-} from 'docx';
-import { INK } from '../ink.ts';
+import type { Block, List } from '@multitool/contract/markdown';
+import { AlignmentType, Paragraph, TextRun, type IParagraphOptions, type Table } from 'docx';
 import { equationOf, runsOf } from './docx-runs.ts';
-import { DEEPEST_LEVEL, indentOf, THIN_LINE, twips } from './docx-styles.ts';
+import { DEEPEST_LEVEL, indentOf, THIN_LINE } from './docx-styles.ts';
+import { docxTable } from './docx-table.ts';
 
 /** Where in the document a block stands. */
 interface Place {
@@ -31,13 +15,6 @@ interface Place {
   /** Registers a list with the document, and gives the reference of its numbering. */
   addList: (start: number | undefined) => string;
 }
-
-// In a right-to-left paragraph Word reads left as the start, and right as the end.
-const ALIGNMENTS = {
-  start: AlignmentType.LEFT,
-  center: AlignmentType.CENTER,
-  end: AlignmentType.RIGHT,
-};
 
 const layoutAt = ({ direction, depth, style }: Place): IParagraphOptions => ({
   style,
@@ -76,7 +53,10 @@ export function docxBlock(block: Block, place: Place): (Paragraph | Table)[] {
       return docxList(block, place);
     case 'table':
       // Word leaves no room under a table, and joins two that touch.
-      return [docxTable(block, place), ...paragraph({ style: 'TableText' })];
+      return [
+        docxTable(block, place.direction, place.textWidth),
+        ...paragraph({ style: 'TableText' }),
+      ];
   }
 }
 
@@ -98,33 +78,5 @@ function docxList({ start, items }: List, place: Place): (Paragraph | Table)[] {
     });
     const rest = blocks.filter((block) => block !== opening);
     return [numbered, ...rest.flatMap((block) => docxBlock(block, inside(place, 'ListParagraph')))];
-  });
-}
-
-function docxTable({ header, rows }: TableBlock, { direction, textWidth }: Place): Table {
-  const paragraphOf = ({ align, children }: Cell, format?: { bold: boolean }) =>
-    new Paragraph({
-      style: 'TableText',
-      alignment: ALIGNMENTS[align],
-      bidirectional: direction === 'rtl',
-      children: runsOf(children, directionOfInlines(children, direction), format),
-    });
-  const headerCell = (cell: Cell) =>
-    new TableCell({
-      shading: { fill: INK.softAccent },
-      children: [paragraphOf(cell, { bold: true })],
-    });
-  const bodyCell = (cell: Cell) => new TableCell({ children: [paragraphOf(cell)] });
-
-  return new Table({
-    visuallyRightToLeft: direction === 'rtl',
-    width: { size: twips(textWidth), type: WidthType.DXA },
-    columnWidths: header.map(() => twips(textWidth / header.length)),
-    margins: { top: twips(4), bottom: twips(4), left: twips(6), right: twips(6) },
-    borders: { ...TableBorders.NONE, bottom: THIN_LINE, insideHorizontal: THIN_LINE },
-    rows: [
-      new TableRow({ tableHeader: true, children: header.map(headerCell) }),
-      ...rows.map((row) => new TableRow({ children: row.map(bodyCell) })),
-    ],
   });
 }

@@ -15,6 +15,9 @@ const FORMATS: Record<Style, IRunOptions> = {
   strike: { strike: true },
 };
 
+// As a pair of brackets, since LibreOffice reads a lone bar as "or".
+const ABSOLUTE_VALUE = /(?<![\w\\{])\|([\w +^-]+)\|/g;
+
 /** Word does not work out directions by itself: each run must hold one direction and say which. */
 function textRuns(text: string, direction: Direction, format: IRunOptions): TextRun[] {
   return splitByDirection(text, direction).map(
@@ -26,7 +29,9 @@ function textRuns(text: string, direction: Direction, format: IRunOptions): Text
 /** One of Word's own equations, which can be edited there. A faulty formula shows its source. */
 export function equationOf(tex: string): Equation | TextRun {
   try {
-    return new Equation({ children: latexToMath(tex) });
+    return new Equation({
+      children: latexToMath(tex.replace(ABSOLUTE_VALUE, '\\left|$1\\right|')),
+    });
   } catch {
     return new TextRun({ text: tex, style: 'Code' });
   }
@@ -41,8 +46,11 @@ export function runsOf(
     switch (inline.type) {
       case 'text':
         return textRuns(inline.text, direction, format);
-      case 'code':
-        return new TextRun({ ...format, text: inline.text, style: 'Code' });
+      case 'code': {
+        // Without the marks, a closing `;` moves to the far end in a right-to-left line.
+        const text = direction === 'rtl' ? `\u200E${inline.text}\u200E` : inline.text;
+        return new TextRun({ ...format, text, style: 'Code' });
+      }
       case 'maths':
         return equationOf(inline.tex);
       case 'break':

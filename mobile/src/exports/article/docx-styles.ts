@@ -49,7 +49,7 @@ export function documentStyles(language: string | undefined): IStylesOptions {
             bidirectional: isHindi ? 'hi-IN' : 'ar-SA',
           },
         },
-        paragraph: { spacing: { after: twips(8), line: 276 } },
+        paragraph: { spacing: { after: twips(8), line: 288, lineRule: 'auto' } },
       },
       heading1: heading(22),
       heading2: heading(15),
@@ -57,7 +57,7 @@ export function documentStyles(language: string | undefined): IStylesOptions {
       heading4: heading(11),
       heading5: heading(11),
       heading6: heading(11),
-      listParagraph: { paragraph: { spacing: { after: twips(4) } } },
+      listParagraph: { paragraph: { spacing: { after: twips(6) } } },
       hyperlink: { run: { color: INK.accent, underline: {} } },
     },
     paragraphStyles: [

@@ -1,7 +1,7 @@
 import type { Deck } from '@multitool/contract';
 import { escapeHtml, htmlPage } from '../html.ts';
 import { SLIDE, type Box } from './design.ts';
-import { BULLET_INDENT, LINE_HEIGHT, PARAGRAPH_GAP } from './fit.ts';
+import { BULLET_INDENT, LINE_HEIGHT } from './fit.ts';
 import {
   layOutSlide,
   scriptOfDeck,
@@ -20,7 +20,7 @@ body { font-family: Arial, sans-serif; }
 section { position: relative; container-type: inline-size; aspect-ratio: ${SLIDE.width} / ${SLIDE.height}; overflow: hidden; }
 section + section { break-before: page; }
 @media print { section { aspect-ratio: ${SLIDE.width} / ${SLIDE.height - 0.5}; } }
-section > div { position: absolute; display: flex; flex-direction: column; gap: ${PARAGRAPH_GAP}em; line-height: ${LINE_HEIGHT}; }
+section > div { position: absolute; display: flex; flex-direction: column; line-height: ${LINE_HEIGHT}; }
 h1, p { margin: 0; font-size: 1em; }
 .bottom { justify-content: flex-end; }
 .bullets p { padding-inline-start: ${BULLET_INDENT}em; }
@@ -36,10 +36,11 @@ const position = ({ x, y, width, height }: Box) =>
 const textStyle = (box: Box, size: number) =>
   `${position(box)}; color: #${box.color}; font-size: ${length(size)}`;
 
-function textHtml(tag: string, { box, size, direction, paragraphs }: FittedText): string {
+function textHtml(tag: string, { box, size, gap, direction, paragraphs }: FittedText): string {
   const classes = box.bullets ? `${box.anchor} bullets` : box.anchor;
+  const style = `${textStyle(box, size)}; gap: ${length(gap)}`;
   const inside = paragraphs.map((text) => `<${tag}>${escapeHtml(text)}</${tag}>`).join('');
-  return `<div class="${classes}" dir="${direction}" style="${textStyle(box, size)}">${inside}</div>`;
+  return `<div class="${classes}" dir="${direction}" style="${style}">${inside}</div>`;
 }
 
 function sectionHtml({ design, title, body }: SlideLayout, index: number): string {

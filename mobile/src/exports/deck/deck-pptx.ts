@@ -2,7 +2,7 @@ import type { Deck, Direction } from '@multitool/contract';
 import PptxGenJS from 'pptxgenjs';
 import { printable } from '../printable.ts';
 import { designsFor, SLIDE, type Box, type Design, type TextBox } from './design.ts';
-import { BULLET_INDENT, LINE_HEIGHT, PARAGRAPH_GAP } from './fit.ts';
+import { BULLET_INDENT, LINE_HEIGHT } from './fit.ts';
 import { layOutSlide, scriptOfDeck, titleOfDeck, type FittedText } from './layout.ts';
 
 const inches = (points: number) => points / 72;
@@ -54,8 +54,8 @@ function masterOf(design: Design, direction: Direction): PptxGenJS.SlideMasterPr
 }
 
 function paragraphsOf(fitted: FittedText, language: string | undefined): PptxGenJS.TextProps[] {
-  const { box, size, direction, paragraphs } = fitted;
-  return paragraphs.map((text) => ({
+  const { box, size, gap, direction, paragraphs } = fitted;
+  return paragraphs.map((text, index) => ({
     text,
     options: {
       breakLine: true,
@@ -67,7 +67,7 @@ function paragraphsOf(fitted: FittedText, language: string | undefined): PptxGen
       fontSize: size,
       // In points, as a multiple would vary with the font that each script falls back to.
       lineSpacing: size * LINE_HEIGHT,
-      paraSpaceAfter: paragraphs.length > 1 ? size * PARAGRAPH_GAP : 0,
+      paraSpaceBefore: index > 0 ? gap : 0,
     },
   }));
 }

@@ -1,8 +1,8 @@
 export const LINE_HEIGHT = 1.3;
-/** The room under a paragraph, and before the text of a bullet, as shares of the font's size. */
-export const PARAGRAPH_GAP = 0.55;
+/** In ems, like the gaps between paragraphs. */
 export const BULLET_INDENT = 1.1;
 
+const GAP = { least: 0.35, most: 0.9 };
 const BOLD_WIDENING = 1.08;
 const SIZE_STEP = 0.25;
 const SMALLEST_SIZE = 3;
@@ -10,11 +10,12 @@ const SMALLEST_SIZE = 3;
 // Nothing can measure text for a file that opens elsewhere, in another system's fonts. These widths,
 // in ems, err on the wide side for Arial, Roboto, and the usual fonts of the other scripts.
 const WIDTHS: [characters: RegExp, ems: number][] = [
-  [/[ .,:;!'|ijlıIft]/, 0.33],
+  [/[ .,:;!'|ijlıI]/, 0.28],
+  [/[frt()]/, 0.35],
   [/[MWmw@%&ÆŒæœ—…]/, 1],
   [/[\p{Mn}\p{Cf}]/u, 0],
   [/\p{Lu}/u, 0.8],
-  [/[ -\u024F]/, 0.6],
+  [/[ -\u024F]/, 0.58],
   [/[\u0633-\u0636]/, 1],
   [/[\u0622-\u0627\u0644]/, 0.4],
   [/[\u0600-\u06FF]/, 0.62],
@@ -59,19 +60,26 @@ export interface TextSpace {
   bullets: boolean;
 }
 
-/** The largest font size, in points, at which the paragraphs stay inside their space. */
-export function fittingSize(paragraphs: string[], space: TextSpace): number {
+/** In points. */
+export interface Fit {
+  size: number;
+  gap: number;
+}
+
+/** The largest type at which the paragraphs stay in their space. Spare room widens their gaps. */
+export function fit(paragraphs: string[], space: TextSpace): Fit {
   const widening = space.bold ? BOLD_WIDENING : 1;
   const wordWidths = paragraphs.map((text) =>
     (text.match(UNBREAKABLE) ?? []).map((word) => widthOf(word) * widening),
   );
-  const heightAt = (size: number) => {
+  const gaps = Math.max(0, paragraphs.length - 1);
+  const roomLeftAt = (size: number) => {
     const lineWidth = space.width / size - (space.bullets ? BULLET_INDENT : 0);
     const lines = wordWidths.reduce((sum, widths) => sum + lineCount(widths, lineWidth), 0);
-    return size * (lines * LINE_HEIGHT + (paragraphs.length - 1) * PARAGRAPH_GAP);
+    return space.height - lines * size * LINE_HEIGHT;
   };
 
   let size = space.largestSize;
-  while (size > SMALLEST_SIZE && heightAt(size) > space.height) size -= SIZE_STEP;
-  return size;
+  while (size > SMALLEST_SIZE && roomLeftAt(size) < gaps * size * GAP.least) size -= SIZE_STEP;
+  return { size, gap: gaps > 0 ? Math.min(size * GAP.most, roomLeftAt(size) / gaps) : 0 };
 }

@@ -2,13 +2,12 @@ import { directionOf, type Deck, type Direction, type Slide } from '@multitool/c
 import { printable } from '../printable.ts';
 import { nonLatinLanguageOf } from '../script.ts';
 import { designsFor, type Design, type TextBox } from './design.ts';
-import { fittingSize } from './fit.ts';
+import { fit, type Fit } from './fit.ts';
 
 const SMALLEST_SUBTITLE = 12;
 
-export interface FittedText {
+export interface FittedText extends Fit {
   box: TextBox;
-  size: number;
   /** One for the whole box, so that its bullets stay on one side. */
   direction: Direction;
   paragraphs: string[];
@@ -39,7 +38,7 @@ export function scriptOfDeck({ slides }: Deck): {
 function fitted(texts: string[], box: TextBox, deckDirection: Direction): FittedText {
   const paragraphs = texts.map(oneLine).filter(Boolean);
   const direction = directionOf(paragraphs.join('\n'), deckDirection);
-  return { box, size: fittingSize(paragraphs, box), direction, paragraphs };
+  return { box, ...fit(paragraphs, box), direction, paragraphs };
 }
 
 export function layOutSlide(slide: Slide, index: number, direction: Direction): SlideLayout {

@@ -1,0 +1,78 @@
+import { partOf } from '../../../test/office-file.ts';
+import { EVERY_SCRIPT } from '../../../test/sample-decks.ts';
+import { articleDocx } from './article-docx.ts';
+import { paperFor } from './article.ts';
+
+const fileOf = (text, article?) =>
+  articleDocx({ title: 'Notes', text, ...article }, paperFor('DE'));
+const bodyOf = async (text) => partOf(await fileOf(text), 'word/document.xml');
+const wordsOf = (xml) => xml.replace(/<[^>]*>/g, '');
+const runWith = (words, xml) => xml.match(/<w:r>.*?<\/w:r>/g).find((run) => run.includes(words));
+
+test("a heading has Word's own heading style", async () => {
+  expect(await bodyOf('## Tides')).toContain('<w:pStyle w:val="Heading2"/>');
+});
+
+test('each numbered list counts on its own', async () => {
+  const [a, b, c] = (await bodyOf('1. a\n2. b\n\nThen:\n\n1. c')).match(/<w:numId [^>]*>/g);
+
+  expect(b).toBe(a);
+  expect(c).not.toBe(a);
+});
+
+test('a table is a real table, whose header repeats on each page', async () => {
+  expect(await bodyOf('| Tea |\n|---|\n| Green |')).toMatch(/<w:tbl>.*<w:tblHeader\/>.*Tea.*Green/);
+});
+
+test('a citation links to its source', async () => {
+  const citations = [{ index: 1, title: 'On tea', url: 'https://example.org/tea' }];
+  const file = await fileOf('Tea [1]', { sources: { heading: 'Sources', citations } });
+
+  const [, id] = /<w:hyperlink [^>]*r:id="([^"]+)"/.exec(await partOf(file, 'word/document.xml'));
+
+  expect(await partOf(file, 'word/_rels/document.xml.rels')).toMatch(
+    new RegExp(`Id="${id}"[^>]*Target="https://example.org/tea"`),
+  );
+});
+
+test('an Arabic paragraph is right to left, and so is each run but the Latin one', async () => {
+  const body = await bodyOf('React هي مكتبة لبناء الواجهات.');
+
+  expect(body).toContain('<w:bidi/>');
+  expect(runWith('مكتبة', body)).toContain('<w:rtl/>');
+  expect(runWith('React', body)).not.toContain('<w:rtl/>');
+});
+
+test('bold reaches Arabic and Hindi, which Word formats apart', async () => {
+  expect(runWith('बिक्री', await bodyOf('**बिक्री**'))).toContain('<w:bCs/>');
+});
+
+test.each([
+  ['売上の報告', 'w:eastAsia="Yu Gothic"'],
+  ['매출 보고서', 'w:eastAsia="Malgun Gothic"'],
+  ['बिक्री की रिपोर्ट', 'w:cs="Nirmala UI"'],
+])('%s gets a font of its script', async (text, font) => {
+  expect(await partOf(await fileOf(text), 'word/styles.xml')).toContain(font);
+});
+
+test('every script is there as text, in order', async () => {
+  expect(wordsOf(await bodyOf(EVERY_SCRIPT))).toBe(EVERY_SCRIPT);
+});
+
+test("a formula is one of Word's own equations", async () => {
+  expect(await bodyOf(String.raw`\(\frac{1}{2}\)`)).toMatch(/<m:oMath><m:f>/);
+});
+
+test('a faulty formula shows its source', async () => {
+  expect(wordsOf(await bodyOf(String.raw`$\nope{1}$`))).toBe(String.raw`\nope{1}`);
+});
+
+test('HTML is text and an image is only its description', async () => {
+  const body = await bodyOf('<b>Hi</b> ![chart](https://example.org/c.png)');
+
+  expect(wordsOf(body)).toBe('&lt;b&gt;Hi&lt;/b&gt; chart');
+});
+
+test('a pasted control character, which would make Word refuse the file, is dropped', async () => {
+  expect(wordsOf(await bodyOf('Te\u0008a 😀'))).toBe('Tea 😀');
+});
