@@ -50,7 +50,7 @@ export async function instanceBeside(server, options) {
 }
 
 async function startInstance({ databaseUrl, mediaDir, clock }, options = {}) {
-  const { env, models, limits, ...overrides } = options;
+  const { env, models, limits, webhook, ...overrides } = options;
   const settings = readSettings(Settings, {
     DATABASE_URL: databaseUrl,
     DATABASE_POOL_SIZE: '5',
@@ -63,7 +63,7 @@ async function startInstance({ databaseUrl, mediaDir, clock }, options = {}) {
   const logs = [];
   const log = createLog('info', { write: (line) => logs.push(JSON.parse(line)) });
   const opened = await openServices(settings, log);
-  const store = await fakeBilling(opened.db, clock.now);
+  const store = { ...(await fakeBilling(opened.db, clock.now)), webhook };
   const services = {
     ...opened,
     models: { ...fakeModels(instantPace), ...models },

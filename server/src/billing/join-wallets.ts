@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { mergeWallet } from '../credits/merge.ts';
 import { lockWalletById } from '../credits/wallet-store.ts';
 import type { Wallet } from '../credits/wallet.ts';
@@ -45,6 +46,13 @@ async function walletsBehind(trx: Trx, purchases: Purchase[]): Promise<string[]>
 
 async function absorb(trx: Trx, kept: Wallet, merged: Wallet): Promise<void> {
   mergeWallet(kept, merged);
+  // A running job's allowance lives on in the kept wallet, so its refund must not expire.
+  await trx
+    .updateTable('jobs')
+    .set({ reservation: sql`reservation || ${{ allowanceId: kept.allowanceId }}` })
+    .where('finishedAt', 'is', null)
+    .where(sql`reservation ->> 'allowanceId'`, '=', merged.allowanceId)
+    .execute();
   for (const table of ['users', 'customers', 'purchases', 'ledger'] as const) {
     await trx
       .updateTable(table)

@@ -9,12 +9,12 @@ export function mergeWallet(kept: Wallet, merged: Wallet): void {
   kept.packRemaining += merged.packRemaining;
   kept.packDebt += merged.packDebt;
   kept.newEntries.push(...merged.newEntries.map((entry) => ({ ...entry, walletId: kept.id })));
+  kept.allowanceId ??= merged.allowanceId;
   kept.suspendedAt ??= merged.suspendedAt;
   kept.updatedAt = kept.now;
 
   if (merged.grantedFor && !isGranted(kept, merged.grantedFor)) {
     kept.grantedFor = merged.grantedFor;
-    kept.allowanceId = merged.allowanceId;
     kept.allowanceWithheld = merged.allowanceWithheld;
   }
   for (const name of ['refunds', 'outlines', 'sandbox'] as const) {

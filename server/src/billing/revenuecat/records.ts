@@ -36,13 +36,13 @@ export const ProductRecord = z.object({
 
 const RENEWING = ['will_renew', 'will_change_product', 'has_already_renewed'];
 
-/** Undefined for a product that is not one of our plans. */
+/** Undefined for a product that is not one of our plans, and while the first payment is pending. */
 export function subscriptionOf(
   record: z.infer<typeof SubscriptionRecord>,
   storeProduct: string | undefined,
 ): Subscription | undefined {
   const plan = PaidPlan.options.find((name) => PLAN_PRODUCTS[name] === storeProduct);
-  if (!plan) return undefined;
+  if (!plan || (record.status === 'incomplete' && !record.gives_access)) return undefined;
 
   const start = record.current_period_starts_at;
   const end = record.current_period_ends_at ?? start;
