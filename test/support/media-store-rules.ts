@@ -1,16 +1,18 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { Readable } from 'node:stream';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { buffer, text } from 'node:stream/consumers';
 import { LIMITS } from '@multitool/contract';
 import { expect, onTestFinished, test } from 'vitest';
+import { scratchFolder } from './scratch-folder.ts';
 
 /** What every `MediaStore` must do. `openStore` gives the store for one test. */
 export function testMediaStore(openStore) {
-  async function storeHolding(content, size = content.length) {
+  async function storeHolding(content) {
     const store = await openStore();
     const key = randomUUID();
     onTestFinished(() => store.remove(key));
-    await store.write(key, content, size);
+    await store.write(key, content);
     return { store, key };
   }
 
@@ -22,10 +24,12 @@ export function testMediaStore(openStore) {
     expect(await buffer(await store.read(key))).toEqual(bytes);
   });
 
-  test('a stream as long as the largest upload is stored whole', async () => {
+  test('a file as large as the largest upload is stored whole', async () => {
     const bytes = randomBytes(LIMITS.audioBytes);
+    const path = join(await scratchFolder(), 'upload');
+    await writeFile(path, bytes);
 
-    const { store, key } = await storeHolding(Readable.from(bytes), bytes.length);
+    const { store, key } = await storeHolding({ path, size: bytes.length });
 
     expect(bytes.equals(await buffer(await store.read(key)))).toBe(true);
   });

@@ -1,4 +1,4 @@
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, open, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { MediaStore } from './media-store.ts';
 
@@ -8,8 +8,13 @@ export function diskStore(folder: string): MediaStore {
 
   return {
     async write(key, content) {
-      await mkdir(dirname(pathOf(key)), { recursive: true });
-      await writeFile(pathOf(key), content, { flush: true, mode: 0o600 });
+      const path = pathOf(key);
+      await mkdir(dirname(path), { recursive: true });
+      if (Buffer.isBuffer(content)) await writeFile(path, content, { mode: 0o600 });
+      else await copyFile(content.path, path);
+      // The database is about to say that the file is whole, also after a power cut.
+      await using file = await open(path, 'r+');
+      await file.sync();
     },
     async read(key, range) {
       const file = await open(pathOf(key));

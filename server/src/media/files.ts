@@ -1,9 +1,9 @@
-import type { Readable } from 'node:stream';
 import { addHours } from 'date-fns/addHours';
 import type { Insertable } from 'kysely';
 import type { Database } from '../db/database.ts';
 import type { FilesTable } from '../db/tables/media.ts';
 import type { Services } from '../services.ts';
+import type { Content } from './media-store.ts';
 import { requireRoom } from './quota.ts';
 
 export type MediaContext = Pick<Services, 'db' | 'media' | 'now'>;
@@ -24,7 +24,7 @@ export function unsettled(now: Date) {
 export async function storeFile(
   context: MediaContext,
   file: NewFile,
-  content: Buffer | Readable,
+  content: Content,
 ): Promise<string> {
   const { db, media, now } = context;
   const { id } = await db.transaction().execute(async (trx) => {
@@ -36,7 +36,7 @@ export async function storeFile(
       .executeTakeFirstOrThrow();
   });
   try {
-    await media.store.write(id, content, file.size);
+    await media.store.write(id, content);
     return id;
   } catch (error) {
     // Our failure must not use up the user's quota.

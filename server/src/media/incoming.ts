@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { open, readdir, rm, stat, type FileHandle } from 'node:fs/promises';
+import { open, readdir, rm, stat } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
-import type { Readable } from 'node:stream';
 import { LIMITS, MEGABYTE } from '@multitool/contract';
 import { millisecondsInHour } from 'date-fns/constants';
 import type { FileTypeResult } from 'file-type';
@@ -14,7 +13,6 @@ export interface IncomingFile {
   size: number;
   /** Read from the bytes. */
   type: FileTypeResult | undefined;
-  read: () => Readable;
 }
 
 /** Streams a request's body to disk, lends it to `use`, and then deletes it. */
@@ -25,10 +23,8 @@ export async function withIncomingFile<Result>(
 ): Promise<Result> {
   const path = join(folder, randomUUID());
   try {
-    await using file = await open(path, 'ax+', 0o600);
-    const size = await receive(body, file, path);
-    const read = () => file.createReadStream({ start: 0 });
-    return await use({ path, size, type: await typeOfFile(path), read });
+    const size = await receive(body, path);
+    return await use({ path, size, type: await typeOfFile(path) });
   } finally {
     // Phones read the answer only once they have sent everything, so the rest is let through.
     body.resume();
@@ -36,8 +32,9 @@ export async function withIncomingFile<Result>(
   }
 }
 
-async function receive(body: IncomingMessage, file: FileHandle, path: string): Promise<number> {
+async function receive(body: IncomingMessage, path: string): Promise<number> {
   requireWithin(LIMITS.audioBytes, Number(body.headers['content-length'] ?? 0));
+  await using file = await open(path, 'ax', 0o600);
   let size = 0;
   let limit: number | undefined;
 
@@ -48,18 +45,24 @@ async function receive(body: IncomingMessage, file: FileHandle, path: string): P
       requireWithin(limit, size);
     }
     await file.appendFile(chunk);
+    release(chunk);
   }
   if (size === 0) throw new AppError('invalid_input', 'The file is empty');
   return size;
 }
 
-async function* chunksOf(body: IncomingMessage): AsyncGenerator<Buffer> {
+async function* chunksOf(body: IncomingMessage): AsyncGenerator<Buffer<ArrayBuffer>> {
   try {
     // Destroying the body would close the connection before a refusal could be sent on it.
     yield* body.iterator({ destroyOnReturn: false });
   } catch {
     throw new AppError('invalid_input', 'The upload broke off');
   }
+}
+
+/** Frees a chunk that shares its memory with no other. V8 would let some 64 MB of them pile up. */
+function release(chunk: Buffer<ArrayBuffer>): void {
+  if (chunk.length === chunk.buffer.byteLength) chunk.buffer.transfer(0);
 }
 
 function requireWithin(limit: number, size: number): void {

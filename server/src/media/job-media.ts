@@ -40,9 +40,8 @@ export function jobMedia(context: MediaContext, job: { id: string; userId: strin
 
   return {
     async readPhoto(uploadId) {
-      const { mimeType, bytes, width, height } = await readUpload(uploadId);
-      if (width === null || height === null) throw noSuchUpload();
-      return { mimeType, bytes, width, height };
+      const { preparePhoto } = await import('./photos.ts');
+      return preparePhoto((await readUpload(uploadId)).bytes);
     },
     async readRecording(uploadId) {
       const { mimeType, bytes, durationSeconds } = await readUpload(uploadId);

@@ -1,5 +1,8 @@
 import type { Readable } from 'node:stream';
 
+/** Bytes in memory, or a file on this machine. */
+export type Content = Buffer | { path: string; size: number };
+
 /** Both ends count, as in an HTTP range. */
 export interface ByteRange {
   start: number;
@@ -8,7 +11,7 @@ export interface ByteRange {
 
 /** Holds bytes under keys. What they are, whose, and whether they are whole is in the database. */
 export interface MediaStore {
-  write: (key: string, content: Buffer | Readable, size: number) => Promise<void>;
+  write: (key: string, content: Content) => Promise<void>;
   /** Rejects if there is no such file. */
   read: (key: string, range?: ByteRange) => Promise<Readable>;
   /** Succeeds if there is no such file. */

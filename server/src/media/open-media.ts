@@ -25,6 +25,6 @@ export async function openMedia(settings: MediaSettings, s3?: S3Settings): Promi
     store,
     incomingFolder,
     quotaBytes: settings.UPLOAD_QUOTA_MB * MEGABYTE,
-    inTurn: pLimit(2),
+    inTurn: pLimit(1),
   };
 }

@@ -1,3 +1,4 @@
+import { MEGABYTE } from '@multitool/contract';
 import { secondsInHour } from 'date-fns/constants';
 import {
   ALL_FORMATS,
@@ -31,7 +32,10 @@ export async function measureRecording({ path, type }: IncomingFile) {
   // Its warnings would land between the lines of our log.
   Logging.level = LogLevel.Silent;
   const format = formatName(type);
-  using input = new Input({ source: new FilePathSource(path), formats: CONTAINERS });
+  using input = new Input({
+    source: new FilePathSource(path, { maxCacheSize: MEGABYTE }),
+    formats: CONTAINERS,
+  });
   try {
     const track = await input.getPrimaryAudioTrack();
     if (!track) throw noSound(format);

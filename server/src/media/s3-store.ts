@@ -1,3 +1,4 @@
+import { open } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { S3 } from '@aws-sdk/client-s3';
 import type { S3Settings } from './media-settings.ts';
@@ -27,8 +28,14 @@ export function s3Store(settings: S3Settings): MediaStore {
   });
 
   return {
-    async write(Key, Body, ContentLength) {
-      await s3.putObject({ Bucket, Key, Body, ContentLength });
+    async write(Key, content) {
+      if (Buffer.isBuffer(content)) {
+        await s3.putObject({ Bucket, Key, Body: content });
+        return;
+      }
+      await using file = await open(content.path);
+      const Body = file.createReadStream();
+      await s3.putObject({ Bucket, Key, Body, ContentLength: content.size });
     },
     async read(Key, range) {
       const Range = range && `bytes=${range.start}-${range.end}`;

@@ -13,21 +13,21 @@ export async function saveUpload(
   userId: string,
   incoming: IncomingFile,
 ): Promise<Upload> {
-  const { content, ...file } = await context.media.inTurn(() => inspect(incoming));
-  const id = await storeFile(context, { ...file, userId, purpose: 'upload' }, content);
+  const found = await context.media.inTurn(() => inspect(incoming));
+  const file = { ...found, userId, size: incoming.size };
+  const id = await storeFile(context, { ...file, purpose: 'upload' }, incoming);
   await keepFile(context.db, id, addHours(context.now(), KEEP_HOURS.upload));
-  return uploadOf({ id, ...file });
+  return uploadOf({ id, ...found });
 }
 
 /** The decoders are loaded on first use: they are large, and text does not need them. */
 async function inspect(file: IncomingFile) {
   if (isPicture(file.type)) {
-    const { preparePhoto } = await import('./photos.ts');
-    const { bytes, ...photo } = await preparePhoto(file);
-    return { ...photo, content: bytes, size: bytes.length, durationSeconds: null };
+    const { checkPhoto } = await import('./photos.ts');
+    return { ...(await checkPhoto(file)), durationSeconds: null };
   }
   const { measureRecording } = await import('./recordings.ts');
-  return { ...(await measureRecording(file)), content: file.read(), size: file.size };
+  return measureRecording(file);
 }
 
 /** Checks the uploads that a job names, before it is charged. Returns them in the order asked. */

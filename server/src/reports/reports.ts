@@ -47,11 +47,11 @@ export async function requireOwnReport(db: Database, { id, userId }: ReportKey):
 export async function attachCopy(
   context: MediaContext,
   { id, userId }: ReportKey,
-  { type, size, read }: IncomingFile,
+  { type, size, path }: IncomingFile,
 ): Promise<void> {
   if (!type || !isMedia(type)) throw unsupportedFormat(formatName(type));
   const file = { userId, name: `report-${id}.${type.ext}`, mimeType: type.mime, size };
-  const fileId = await storeFile(context, { ...file, purpose: 'report' }, read());
+  const fileId = await storeFile(context, { ...file, purpose: 'report' }, { path, size });
 
   const attached = await context.db.transaction().execute(async (trx) => {
     const report = await trx

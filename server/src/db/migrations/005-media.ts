@@ -8,8 +8,6 @@ export const media = `
     name text,
     mime_type text not null,
     size integer not null,
-    width integer,
-    height integer,
     duration_seconds double precision,
     kept boolean not null default false,
     expires_at timestamptz

@@ -10,9 +10,6 @@ export interface FilesTable {
   name: string | null;
   mimeType: string;
   size: number;
-  /** Set for an uploaded picture. */
-  width: number | null;
-  height: number | null;
   /** Set for an uploaded recording. */
   durationSeconds: number | null;
   /** False while the file is being written or deleted, and if either broke off. */
