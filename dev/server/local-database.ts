@@ -31,10 +31,10 @@ const ADVICE =
   'Start it and run `sudo -u postgres createuser --createdb $USER`, or set DATABASE_URL.';
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
-  const name = pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
   await runStatement(url, 'select 1')
     .catch((error: unknown) => {
       if (codeOf(error) !== NO_SUCH_DATABASE) throw error;
+      const name = pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
       return runStatement(withDatabase(url, 'postgres'), `create database ${name}`);
     })
     .catch((error: unknown) => {

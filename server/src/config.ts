@@ -9,7 +9,7 @@ type Environment = Record<string, string | undefined>;
 const Count = z.coerce.number().int().min(0);
 
 const ServerSettings = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Expected postgres://…' }),
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected postgres://…'),
   DATABASE_POOL_SIZE: Count.min(1).default(10),
   HOST: z.string().optional(),
   PORT: Count.max(65_535).default(3000),

@@ -1,8 +1,19 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-// In order: connection faults, deadlocks, a shutdown, too many connections, a transaction left idle,
-// a row whose parent was deleted meanwhile, and the socket's own faults.
-const CODES = /^(08...|40...|57P..|53300|25P03|23503|ECONNRESET|ECONNREFUSED|EPIPE|ETIMEDOUT)$/;
+const CODE_PREFIXES = [
+  '08', // A connection fault
+  '23503', // A row's parent was deleted meanwhile
+  '25006', // A failover has left us on a standby
+  '25P03', // A transaction stood idle for too long
+  '40P01', // A deadlock
+  '53300', // Too many connections
+  '55000', // The database takes no connections for now
+  '57P', // A shutdown or a restart
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EPIPE',
+  'ETIMEDOUT',
+];
 
 // The driver gives these no code.
 const MESSAGES =
@@ -15,7 +26,7 @@ export function isPassingFault(error: unknown): boolean {
   return (
     syscall === 'connect' ||
     syscall === 'getaddrinfo' ||
-    CODES.test(code ?? '') ||
+    CODE_PREFIXES.some((prefix) => String(code).startsWith(prefix)) ||
     MESSAGES.test(error.message)
   );
 }

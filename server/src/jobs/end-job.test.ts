@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { heldChat, question } from '../../../test/support/held-text.ts';
+import { heldTool } from '../../../test/support/held-tool.ts';
 import { serverForFile } from '../../../test/support/test-server.ts';
 import { scriptedText } from '../../../test/support/tool-context.ts';
 import { endJob } from './end-job.ts';
@@ -70,6 +71,16 @@ test('a cancel after some text keeps the charge and the text', async () => {
   const job = await user.cancel(chat.id);
 
   expect(job).toMatchObject({ status: 'canceled', output: 'Light scatters', refundedCredits: 0 });
+});
+
+test('a cancel after some sound keeps the charge and the sound', async () => {
+  const [user, tool] = [await server.subscriber(), heldTool('tts')];
+  const { id } = await user.streamJob('tts', { text: 'Boil the water.' });
+  const parts = [`/media/${id}/part-1.wav`];
+
+  (await tool.nextCall()).progress.part(parts[0]);
+
+  expect(await user.cancel(id)).toMatchObject({ output: { parts }, refundedCredits: 0 });
 });
 
 test("a cancel stops the model's work", async () => {
