@@ -10,7 +10,7 @@ import { useAttempt } from '../../ui/use-attempt.ts';
 import { markdownLabels } from './markdown-labels.ts';
 import { markdownStyle } from './markdown-style.ts';
 import { citationLink, nativeMarkdown } from './native-markdown.ts';
-import { tidyUnfinished } from './unfinished.ts';
+import { settledLength, tidyUnfinished } from './unfinished.ts';
 
 interface MarkdownProps {
   text: string;
@@ -20,20 +20,27 @@ interface MarkdownProps {
   onCitationPress?: (citation: Citation) => void;
 }
 
+function useNativeMarkdown(text: string, citations: MarkdownProps['citations']): string {
+  const { fontScale } = useWindowDimensions();
+  const interfaceDirection = useDirection();
+  return useMemo(
+    () => nativeMarkdown(text, { citations, interfaceDirection, fontScale }),
+    [text, citations, interfaceDirection, fontScale],
+  );
+}
+
 /** A model's answer, drawn natively and selectable. */
 export function Markdown({ text, streaming = false, citations, onCitationPress }: MarkdownProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const interfaceDirection = useDirection();
   const attempt = useAttempt();
 
   const style = useMemo(() => markdownStyle(colors), [colors]);
   const labels = useMemo(() => markdownLabels(t), [t]);
-  const markdown = useMemo(() => {
-    const shown = streaming ? tidyUnfinished(text) : text;
-    return nativeMarkdown(shown, { citations, interfaceDirection, fontScale });
-  }, [text, streaming, citations, interfaceDirection, fontScale]);
+  // Apart, so that each new word costs a paragraph's work and not the whole answer's.
+  const cut = streaming ? settledLength(text) : text.length;
+  const settled = useNativeMarkdown(text.slice(0, cut), citations);
+  const arriving = useNativeMarkdown(tidyUnfinished(text.slice(cut)), citations);
 
   function open({ url }: { url: string }) {
     const citation = citations?.find((source) => citationLink(source) === url);
@@ -45,7 +52,7 @@ export function Markdown({ text, streaming = false, citations, onCitationPress }
     <EnrichedMarkdownText
       {...labels}
       flavor="github"
-      markdown={markdown}
+      markdown={[settled, arriving].filter(Boolean).join('\n\n')}
       markdownStyle={style}
       streamingAnimation={streaming}
       onLinkPress={open}

@@ -1,4 +1,4 @@
-import { tidyUnfinished } from './unfinished.ts';
+import { settledLength, tidyUnfinished } from './unfinished.ts';
 
 test.each([
   ['Take it **after me', 'Take it **after me**'],
@@ -30,3 +30,10 @@ test.each([
 ])('%j is shown whole', (arrived) => {
   expect(tidyUnfinished(arrived)).toBe(arrived);
 });
+
+test.each(['', '\n\n1. a\n\n   b\n\n2. c', '\n\n```\na\n\nb'])(
+  'what is settled never ends inside the list or code of %j',
+  (rest) => {
+    expect(settledLength(`Done.\n\nNext:${rest}`)).toBe('Done.'.length);
+  },
+);

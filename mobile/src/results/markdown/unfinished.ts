@@ -1,4 +1,5 @@
 const FENCE = /^[ >]*(```|~~~)/gm;
+const FENCE_OR_NEW_PARAGRAPH = /^[ >]*(```|~~~)|\n\n(?=[\p{L}#])/gmu;
 const OPEN_BRACKET_FORMULA = /\\\((?![^]*\\\))[^]*|\\\[(?![^]*\\\])[^]*/;
 // An amount such as `$5` or `$5m` opens nothing.
 const OPEN_DOLLAR_FORMULA = /(?<!\S)\$(?!\d+[kmb])(\d*[a-z\\(][^$\n]*)?$/;
@@ -28,4 +29,15 @@ export function tidyUnfinished(text: string): string {
     .replace(OPEN_LINK, '$1')
     .replace(UNDECIDED_SIGNS, '');
   return text.slice(0, start) + withLastLineClosed(paragraph);
+}
+
+/** How much of an arriving answer can no longer change: all before its last plain paragraph. */
+export function settledLength(text: string): number {
+  let length = 0;
+  let insideCode = false;
+  for (const { index, 1: fence } of text.matchAll(FENCE_OR_NEW_PARAGRAPH)) {
+    if (fence) insideCode = !insideCode;
+    else if (!insideCode) length = index;
+  }
+  return length;
 }
