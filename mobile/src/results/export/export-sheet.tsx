@@ -46,9 +46,11 @@ export function ExportSheet() {
   const { title, formats } = useExportOffer();
   const name = safeFileName(title) || t('export.untitled');
   const sharing = useMutation({
-    networkMode: 'always',
     mutationFn: (format: ExportFormat) => shareExport(device, format, name),
-    onError: haptics.failure,
+    onError(error) {
+      haptics.failure();
+      device.reportError(error);
+    },
   });
 
   return (
