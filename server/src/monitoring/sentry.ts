@@ -2,7 +2,7 @@ import * as Sentry from '@sentry/node';
 import type { Monitoring, MonitoringSettings } from './monitoring.ts';
 import { safeError } from './safe-error.ts';
 
-const FLUSH_TIMEOUT_MS = 2_000;
+const FLUSH_TIMEOUT_MS = 4_000;
 
 /**
  * Sentry's own integrations send bodies, URLs, queries, prompts and error messages. None is
