@@ -9,4 +9,5 @@ export const DEV_LIMITS: RateLimits = {
   uploads: PLENTY,
   reports: PLENTY,
   syncs: PLENTY,
+  syncsByAddress: PLENTY,
 };

@@ -12,8 +12,8 @@ import { reportRoutes } from './reports/routes.ts';
 import type { Services } from './services.ts';
 
 export interface HttpOptions {
-  /** The addresses of proxies whose `X-Forwarded-For` is believed, separated by commas. */
-  trustProxy: string;
+  /** The addresses of proxies whose `X-Forwarded-For` is believed. */
+  trustProxy: string[];
   /** Lets an entry point add its own hooks and routes, ahead of the product's. */
   extend?: (app: App) => Promise<void>;
 }

@@ -11,8 +11,8 @@ test('white space around a pasted value is dropped', () => {
   expect(read({ MEDIA_DIR: ' /srv/media\r' }).media.MEDIA_DIR).toBe('/srv/media');
 });
 
-test('a setting that is not valid is named', () => {
-  expect(() => read({ PORT: 'eighty' })).toThrow('PORT is not valid');
+test.each(['PORT', 'TRUST_PROXY', 'DATABASE_URL'])('%s is named if it is not valid', (name) => {
+  expect(() => read({ [name]: 'yes' })).toThrow(`${name} is not valid`);
 });
 
 test('a group that is switched on needs the rest of its settings', () => {

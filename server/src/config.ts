@@ -8,13 +8,22 @@ type Environment = Record<string, string | undefined>;
 
 const Count = z.coerce.number().int().min(0);
 
+const ProxyAddress = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'Expected addresses or ranges such as 10.0.0.0/8, separated by commas',
+);
+
 const ServerSettings = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected postgres://…'),
   DATABASE_POOL_SIZE: Count.min(1).default(10),
   HOST: z.string().optional(),
   PORT: Count.max(65_535).default(3000),
   /** A proxy is usually on a private address, and a client on the internet never is. */
-  TRUST_PROXY: z.string().default('loopback, linklocal, uniquelocal'),
+  TRUST_PROXY: z
+    .string()
+    .default('loopback, linklocal, uniquelocal')
+    .transform((list) => list.split(/\s*,\s*/))
+    .pipe(z.array(ProxyAddress)),
   JOB_CONCURRENCY: Count.min(1).default(50),
   /** Most platforms kill a process 30 seconds after asking it to stop. */
   DRAIN_SECONDS: Count.default(25),

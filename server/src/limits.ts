@@ -17,4 +17,5 @@ export const RATE_LIMITS = {
   reports: { max: 120, windowMs: millisecondsInHour },
   /** Each is two requests to the billing provider, which allows the whole project 480 a minute. */
   syncs: { max: 20, windowMs: 10 * millisecondsInMinute },
+  syncsByAddress: { max: 120, windowMs: 10 * millisecondsInMinute },
 };

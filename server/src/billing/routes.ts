@@ -1,13 +1,14 @@
 import { readAccount } from '../credits/account.ts';
 import { AppError } from '../errors.ts';
 import type { App } from '../http/app.ts';
-import { rateLimit } from '../http/rate-limit.ts';
+import { rateLimit, rateLimitByAddress } from '../http/rate-limit.ts';
 import type { Services } from '../services.ts';
 import { noteNews, ourIds } from './customers.ts';
 import { syncCustomer } from './sync.ts';
 
 export function syncRoute(app: App, services: Services): void {
-  app.post('/v1/account/sync', { onRequest: rateLimit(services, 'syncs') }, async ({ user }) => {
+  const onRequest = [rateLimit(services, 'syncs'), rateLimitByAddress(services, 'syncsByAddress')];
+  app.post('/v1/account/sync', { onRequest }, async ({ user }) => {
     await syncCustomer(services, user.id);
     return readAccount(services, user.id);
   });

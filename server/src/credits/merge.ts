@@ -8,7 +8,7 @@ export function mergeWallet(kept: Wallet, merged: Wallet): void {
   kept.allowanceRemaining += merged.allowanceRemaining;
   kept.packRemaining += merged.packRemaining;
   kept.packDebt += merged.packDebt;
-  kept.newEntries.push(...merged.newEntries.map((entry) => ({ ...entry, walletId: kept.id })));
+  kept.newEntries.push(...merged.newEntries);
   kept.allowanceId ??= merged.allowanceId;
   kept.suspendedAt ??= merged.suspendedAt;
   kept.updatedAt = kept.now;

@@ -17,6 +17,7 @@ export function addToTally(
   windowMs = millisecondsInDay,
 ): number {
   const count = tally(wallet, name) + amount;
-  wallet.tallies[name] = { count, resetsAt: windowEnd(wallet.now, windowMs).getTime() };
+  const resetsAt = windowEnd(wallet.now, windowMs).getTime();
+  wallet.tallies = { ...wallet.tallies, [name]: { count, resetsAt } };
   return count;
 }

@@ -1,11 +1,16 @@
 import type { LedgerEntry, Tool } from '@multitool/contract';
-import type { Insertable, Selectable } from 'kysely';
-import type { LedgerTable, WalletsTable } from '../db/tables/credits.ts';
+import type { Selectable } from 'kysely';
+import type { WalletsTable } from '../db/tables/credits.ts';
+
+export interface WalletRow extends Selectable<WalletsTable> {
+  /** PostgreSQL's `xmin`, which changes with every write to the row. */
+  version: string;
+}
 
 /** A wallet in memory at one moment. The rules change it, and it is then saved as a whole. */
-export interface Wallet extends Selectable<WalletsTable> {
+export interface Wallet extends WalletRow {
   now: Date;
-  newEntries: Insertable<LedgerTable>[];
+  newEntries: Omit<LedgerEntry, 'id' | 'at'>[];
 }
 
 export interface PaidJob {
@@ -25,11 +30,9 @@ export function record(
   wallet.packRemaining += pack;
   wallet.updatedAt = wallet.now;
   wallet.newEntries.push({
-    walletId: wallet.id,
     type,
     amount: allowance + pack,
     tool: job?.tool ?? null,
     jobId: job?.id ?? null,
-    at: wallet.now,
   });
 }

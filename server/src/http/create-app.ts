@@ -13,7 +13,7 @@ const JobParams = z.object({ jobId: z.guid().optional().catch(undefined) });
 /** Fastify with our parsing, errors and request log, and no routes yet. */
 export function createApp(
   { log, monitoring }: Pick<Services, 'log' | 'monitoring'>,
-  trustProxy: string,
+  trustProxy: string[],
 ): App {
   const sendError = errorHandler(monitoring);
   const app = Fastify({

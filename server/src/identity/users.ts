@@ -1,11 +1,14 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { InstallRequest, Registration } from '@multitool/contract';
+import { selectWallets } from '../credits/wallet-store.ts';
+import type { WalletRow } from '../credits/wallet.ts';
 import type { Database } from '../db/database.ts';
 
 export interface User {
   id: string;
-  walletId: string;
   locale: string;
+  /** As it stood when the token was checked, which saves a new job a query. */
+  wallet: WalletRow;
 }
 
 /** An install id proves nothing, so each registration is a new user with an empty wallet. */
@@ -31,12 +34,13 @@ export async function register(
   return { token, anonUserId: user.id };
 }
 
-export function findUserByToken(db: Database, token: string): Promise<User | undefined> {
-  return db
-    .selectFrom('users')
-    .select(['id', 'walletId', 'locale'])
+export async function findUserByToken(db: Database, token: string): Promise<User | undefined> {
+  const row = await selectWallets(db)
+    .innerJoin('users', 'users.walletId', 'wallets.id')
+    .select(['users.id as userId', 'locale'])
     .where('tokenHash', '=', hash('sha256', token))
     .executeTakeFirst();
+  return row && { id: row.userId, locale: row.locale, wallet: row };
 }
 
 /**

@@ -1,19 +1,12 @@
 import type { ErrorCode } from '@multitool/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { refund } from '../credits/spending.ts';
-import { lockWallet, savingWallet } from '../credits/wallet-store.ts';
+import { lockWallet, saveWallet } from '../credits/wallet-store.ts';
 import type { Database } from '../db/database.ts';
 import type { Usage } from '../models/model-call.ts';
 import type { Services } from '../services.ts';
 import { countRefund } from './job-limits.ts';
-import {
-  JOB_COLUMNS,
-  requireJob,
-  toJson,
-  updateUnfinished,
-  type JobKey,
-  type JobRow,
-} from './job-rows.ts';
+import { requireJob, toJson, updateUnfinished, type JobKey, type JobRow } from './job-rows.ts';
 
 const UNCOLLECTED_OUTPUT_MS = 30 * millisecondsInDay;
 
@@ -58,7 +51,7 @@ function markEnded(db: Database, job: JobKey, outcome: Outcome, now: Date) {
       finishedAt: now,
       outputExpiresAt: new Date(now.getTime() + UNCOLLECTED_OUTPUT_MS),
     })
-    .returning([...JOB_COLUMNS, 'reservation'])
+    .returningAll()
     .executeTakeFirst();
 }
 
@@ -72,11 +65,8 @@ function markEndedAndRefund(db: Database, job: JobKey, outcome: Outcome, now: Da
     const refunded = { ...ended, refundedCredits };
     refund(wallet, ended.reservation, ended);
     countRefund(wallet, refunded);
-    await savingWallet(trx, wallet)
-      .updateTable('jobs')
-      .set({ refundedCredits })
-      .where('id', '=', job.id)
-      .execute();
+    await saveWallet(trx, wallet);
+    await trx.updateTable('jobs').set({ refundedCredits }).where('id', '=', job.id).execute();
     return refunded;
   });
 }

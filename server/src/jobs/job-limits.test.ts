@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
+import { question } from '../../../test/support/held-text.ts';
 import { serverForFile } from '../../../test/support/test-server.ts';
 import { endJob } from './end-job.ts';
 import { openJob } from './open-job.ts';
@@ -113,7 +114,7 @@ test('a wallet of test purchases spends at most 500 credits a day', async () => 
   const user = await tester();
 
   expect((await attempt(user, costing(500))).status).toBe('succeeded');
-  expect((await attempt(user, costing(1))).code).toBe('daily_limit');
+  expect((await user.putJob('chat', question())).body.error.code).toBe('daily_limit');
 });
 
 test('all test purchases together spend at most 5,000 credits a day', async () => {

@@ -17,7 +17,9 @@ export function openJobStream(response: ServerResponse, job: JobRow): JobStream 
   function catchUp() {
     // Nothing is queued for a reader that has stalled. If it reads again, it gets the rest at once.
     if (response.writableNeedDrain || response.writableEnded) return;
-    response.write(encode(additions(sent, latest)));
+    const events = additions(sent, latest);
+    if (events.length === 0) return;
+    response.write(encode(events));
     sent = { ...latest, parts: [...latest.parts] };
   }
 

@@ -1,6 +1,6 @@
 import { COSTS, type Language, type LiveTool } from '@multitool/contract';
 import { spend } from '../credits/spending.ts';
-import { lockWallet, savingWallet } from '../credits/wallet-store.ts';
+import { lockWallet, saveWallet } from '../credits/wallet-store.ts';
 import type { Services } from '../services.ts';
 import { countSandboxSpend } from './job-limits.ts';
 import { JOB_COLUMNS, requireJob, type JobKey, type JobRow } from './job-rows.ts';
@@ -28,7 +28,8 @@ export function reserveMinute({ db, now }: Services, key: JobKey, minute: number
 
     const reservation = spend(wallet, COSTS.livePerMinute, job);
     await countSandboxSpend(trx, wallet, COSTS.livePerMinute);
-    return savingWallet(trx, wallet)
+    await saveWallet(trx, wallet);
+    return trx
       .updateTable('jobs')
       .set({ reservation, costCredits: job.costCredits + COSTS.livePerMinute })
       .where('id', '=', job.id)

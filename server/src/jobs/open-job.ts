@@ -1,18 +1,20 @@
-import type { Insertable } from 'kysely';
+import { sql } from 'kysely';
 import { spend } from '../credits/spending.ts';
-import { lockWallet, savingWallet } from '../credits/wallet-store.ts';
-import type { JobsTable } from '../db/tables/jobs.ts';
+import { lockWallet, savingWallet, settled } from '../credits/wallet-store.ts';
+import type { Wallet, WalletRow } from '../credits/wallet.ts';
+import type { Database } from '../db/database.ts';
 import type { Services } from '../services.ts';
 import { admitJob, countSandboxSpend } from './job-limits.ts';
-import { JOB_COLUMNS, noSuchJob, type JobRow } from './job-rows.ts';
+import { noSuchJob, toJson, type JobRow } from './job-rows.ts';
 import { leaseFrom } from './lease.ts';
 
-export interface NewJob extends Pick<
-  Insertable<JobsTable>,
-  'id' | 'userId' | 'tool' | 'language' | 'costCredits' | 'input' | 'deadlineAt'
-> {
+const UNIQUE_VIOLATION = '23505';
+
+interface NewJob extends Pick<JobRow, 'id' | 'userId' | 'tool' | 'language' | 'costCredits'> {
   /** A running job is leased to the caller, who must renew the lease or end the job. */
   status: 'queued' | 'running';
+  input?: unknown;
+  deadlineAt?: Date;
 }
 
 /**
@@ -24,16 +26,46 @@ export function openJob({ db, queue, limits, now }: Services, job: NewJob): Prom
     const wallet = await lockWallet(trx, job.userId, now());
     admitJob(wallet, job, limits.jobs);
     await countSandboxSpend(trx, wallet, job.costCredits);
-    const reservation = spend(wallet, job.costCredits, job);
-
-    const leaseExpiresAt = job.status === 'running' ? leaseFrom(now()) : null;
-    const row = await savingWallet(trx, wallet)
-      .insertInto('jobs')
-      .values({ ...job, reservation, leaseExpiresAt, createdAt: wallet.now })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning(JOB_COLUMNS)
-      .executeTakeFirstOrThrow(noSuchJob);
+    const row = await chargeAndStore(trx, wallet, job);
+    if (!row) throw new Error('A locked wallet has changed');
     if (job.status === 'queued') await queue.enqueue(trx, row.id);
     return row;
   });
+}
+
+/**
+ * The same in one round trip instead of four, from the wallet that came with the token.
+ * It falls back on the lock if that wallet has changed, or if other rows have to change with it.
+ */
+export async function openJobFrom(
+  services: Services,
+  job: NewJob,
+  seen: WalletRow,
+): Promise<JobRow> {
+  if (job.status === 'queued' || seen.sandbox) return openJob(services, job);
+  const wallet = settled(seen, services.now());
+  admitJob(wallet, job, services.limits.jobs);
+  return (await chargeAndStore(services.db, wallet, job)) ?? openJob(services, job);
+}
+
+/** Writes nothing, and returns nothing, if the wallet has changed since it was read. */
+async function chargeAndStore(db: Database, wallet: Wallet, job: NewJob) {
+  const reservation = spend(wallet, job.costCredits, job);
+  const leaseExpiresAt = job.status === 'running' ? leaseFrom(wallet.now) : null;
+  const statement = sql<JobRow>`
+    ${savingWallet(wallet)}
+    insert into jobs (
+      id, user_id, tool, status, language, input,
+      cost_credits, reservation, lease_expires_at, deadline_at, created_at
+    )
+    select
+      ${job.id}, ${job.userId}, ${job.tool}, ${job.status}, ${job.language}, ${toJson(job.input)},
+      ${job.costCredits}, ${reservation}, ${leaseExpiresAt}, ${job.deadlineAt}, ${wallet.now}
+    from saved
+    returning *`;
+  try {
+    return (await statement.execute(db)).rows[0];
+  } catch (error) {
+    throw (error as NodeJS.ErrnoException).code === UNIQUE_VIOLATION ? noSuchJob() : error;
+  }
 }
