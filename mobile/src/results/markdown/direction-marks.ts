@@ -1,7 +1,7 @@
 import { directionOf, type Direction } from '@multitool/contract';
 import { textOfInlines, type Inline } from '@multitool/contract/markdown';
 
-const MARKS: Record<Direction, string> = { ltr: '\u200E', rtl: '\u200F' };
+export const MARKS: Record<Direction, string> = { ltr: '\u200E', rtl: '\u200F' };
 const EMBEDDINGS: Record<Direction, string> = { ltr: '\u202A', rtl: '\u202B' };
 const END_OF_EMBEDDING = '\u202C';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
@@ -30,7 +30,7 @@ export function markLines(
   });
 }
 
-/** For where a mark has no effect: Android lays every table cell out in the interface's direction. */
+/** For where a mark has no effect: Android lays every table cell out in the system's direction. */
 export function embed(inlines: Inline[], direction: Direction): Inline[] {
   return [invisible(EMBEDDINGS[direction]), ...inlines, invisible(END_OF_EMBEDDING)];
 }

@@ -1,8 +1,9 @@
 import type { Citation } from '@multitool/contract';
 import { isSafeLink } from '@multitool/contract/markdown';
+import { useLocales } from 'expo-localization';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, useWindowDimensions } from 'react-native';
+import { Linking, Platform, useWindowDimensions } from 'react-native';
 import { EnrichedMarkdownText } from 'react-native-enriched-markdown';
 import { useDirection } from '../../ui/direction.ts';
 import { useTheme } from '../../ui/theme.ts';
@@ -23,9 +24,11 @@ interface MarkdownProps {
 function useNativeMarkdown(text: string, citations: MarkdownProps['citations']): string {
   const { fontScale } = useWindowDimensions();
   const interfaceDirection = useDirection();
+  const [{ textDirection }] = useLocales();
+  const gridDirection = Platform.OS === 'android' && textDirection === 'rtl' ? 'rtl' : 'ltr';
   return useMemo(
-    () => nativeMarkdown(text, { citations, interfaceDirection, fontScale }),
-    [text, citations, interfaceDirection, fontScale],
+    () => nativeMarkdown(text, { citations, interfaceDirection, gridDirection, fontScale }),
+    [text, citations, interfaceDirection, gridDirection, fontScale],
   );
 }
 

@@ -10,7 +10,14 @@ beforeAll(async () => {
 });
 
 const drawn = (text, setting?) =>
-  parseNatively(nativeMarkdown(text, { interfaceDirection: 'ltr', fontScale: 1, ...setting }));
+  parseNatively(
+    nativeMarkdown(text, {
+      interfaceDirection: 'ltr',
+      gridDirection: 'ltr',
+      fontScale: 1,
+      ...setting,
+    }),
+  );
 
 describe('maths', () => {
   const integral = String.raw`\int_0^2 3t^2\,dt = 8`;
@@ -95,6 +102,14 @@ describe('tables', () => {
     expect(drawn('- Prices:\n\n  | Tea |\n  |---|\n  | 8 |')).toMatch(
       /^⟨Paragraph ⟨Strong •⟩ Prices:⟩⟨Table /,
     );
+  });
+
+  test('an Arabic table starts on the right, also in a grid that runs left to right', () => {
+    expect(drawn('| المنتج | السعر |\n|---|---|')).toMatch(/السعر.*المنتج/);
+  });
+
+  test('an English table starts on the left, also in a grid that runs right to left', () => {
+    expect(drawn('| Tea | Price |\n|---|---|', { gridDirection: 'rtl' })).toMatch(/Price.*Tea/);
   });
 
   test('a cell can hold two lines', () => {

@@ -8,7 +8,7 @@ import {
   type Cell,
   type Inline,
 } from '@multitool/contract/markdown';
-import { embed, isolateLeftToRight, markLines } from './direction-marks.ts';
+import { embed, isolateLeftToRight, markLines, MARKS } from './direction-marks.ts';
 import { liftWideBlocks } from './wide-blocks.ts';
 
 export const CITATION_SCHEME = 'citation:';
@@ -18,6 +18,8 @@ export const citationLink = ({ index }: Citation) => `${CITATION_SCHEME}${index}
 interface Setting {
   citations?: readonly Citation[];
   interfaceDirection: Direction;
+  /** The direction that the native view lays every table out in, whatever its language. */
+  gridDirection: Direction;
   fontScale: number;
 }
 
@@ -26,7 +28,7 @@ interface Setting {
  * images, drop HTML, miss `\( \)` and CJK emphasis, and strike out the middle of `~5~`.
  */
 export function nativeMarkdown(text: string, setting: Setting): string {
-  const { citations, interfaceDirection, fontScale } = setting;
+  const { citations, interfaceDirection, gridDirection, fontScale } = setting;
   const blocks = liftWideBlocks(parseMarkdown(text, citations), fontScale);
   const textDirection = directionOfBlocks(blocks);
 
@@ -35,7 +37,7 @@ export function nativeMarkdown(text: string, setting: Setting): string {
     const children = adaptLines(cell.children, direction).flatMap(forCell);
     return {
       ...cell,
-      children: direction === interfaceDirection ? children : embed(children, direction),
+      children: direction === gridDirection ? children : embed(children, direction),
     };
   }
 
@@ -46,7 +48,10 @@ export function nativeMarkdown(text: string, setting: Setting): string {
   // A list or a quote has one direction throughout, so that its markers stay on one side.
   function adapt(block: Block, direction: Direction): Block {
     const adaptAll = (inside: Block[]) => inside.map((child) => adapt(child, direction));
-    const adaptRow = (row: Cell[]) => row.map((cell) => adaptCell(cell, direction));
+    const adaptRow = (row: Cell[]) => {
+      const cells = row.map((cell) => adaptCell(cell, direction));
+      return direction === gridDirection ? cells : cells.reverse();
+    };
     switch (block.type) {
       case 'paragraph':
       case 'heading':
@@ -72,7 +77,7 @@ export function nativeMarkdown(text: string, setting: Setting): string {
 
 function adaptInlines(inlines: Inline[], direction: Direction): Inline[] {
   return inlines.flatMap((inline): Inline | Inline[] => {
-    if (inline.type === 'citation') return chipOf(inline.citation);
+    if (inline.type === 'citation') return chipOf(inline.citation, direction);
     if (inline.type === 'code' && direction === 'rtl') return isolateLeftToRight(inline);
     if (!('children' in inline)) return inline;
     return { ...inline, children: adaptInlines(inline.children, direction) };
@@ -80,10 +85,12 @@ function adaptInlines(inlines: Inline[], direction: Direction): Inline[] {
 }
 
 /** The spaces inside widen the target, and the thin one keeps it off its neighbour. */
-function chipOf(citation: Citation): Inline[] {
+function chipOf(citation: Citation, direction: Direction): Inline[] {
+  // Without the mark, a chip after a Latin word would join that word's direction.
+  const gap = direction === 'rtl' ? `${MARKS.rtl}\u202F` : '\u202F';
   const label: Inline = { type: 'text', text: `\u00A0${citation.index}\u00A0` };
   return [
-    { type: 'text', text: '\u202F' },
+    { type: 'text', text: gap },
     { type: 'link', url: citationLink(citation), children: [label] },
   ];
 }
