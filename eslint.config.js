@@ -116,7 +116,8 @@ export default defineConfig(
         'error',
         { selector: 'JSXText[value=/[A-Za-z]/]', message: 'Text comes from the catalogue.' },
         {
-          selector: 'JSXAttribute[name.name=/([lL]abel|title|placeholder|Hint)$/] > Literal',
+          selector:
+            'JSXAttribute[name.name=/([lL]abel|title|placeholder|Hint)$/] > Literal[value=/[A-Za-z]/]',
           message: 'Text comes from the catalogue.',
         },
         {
