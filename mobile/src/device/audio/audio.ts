@@ -1,0 +1,3 @@
+export type Audio = 'UNBUILT';
+
+export const phoneAudio = (): Audio => 'UNBUILT';

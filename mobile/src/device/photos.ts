@@ -1,0 +1,3 @@
+export type Photos = 'UNBUILT';
+
+export const phonePhotos: Photos = 'UNBUILT';

@@ -1,0 +1,3 @@
+export type Web = 'UNBUILT';
+
+export const phoneWeb: Web = 'UNBUILT';
