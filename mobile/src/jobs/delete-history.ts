@@ -1,0 +1,60 @@
+import type { Sql } from '../storage/database.ts';
+import { discardAllDrafts, discardDraft, draft } from '../storage/drafts.ts';
+import { itemFolder, ITEMS_FOLDER, SCRATCH_FOLDER } from '../storage/folders.ts';
+import { addReceipt } from '../storage/receipts.ts';
+import { removeSentReportsWithoutItem } from '../storage/reports.ts';
+import type { Storage } from '../storage/storage.ts';
+import { pendingJobs } from './job-rows.ts';
+
+async function abandon(sql: Sql, jobs: { id: string }[]): Promise<void> {
+  for (const { id } of jobs) await addReceipt(sql, { jobId: id, abandoned: 1 });
+}
+
+export async function deleteItem(storage: Storage, id: string): Promise<void> {
+  await storage.write(async (sql) => {
+    await abandon(sql, await sql`SELECT id FROM jobs WHERE itemId = ${id} AND result IS NULL`);
+    await sql`DELETE FROM jobs WHERE itemId = ${id}`;
+    await sql`DELETE FROM items WHERE id = ${id}`;
+    await removeSentReportsWithoutItem(sql);
+    // Before the commit, so that a crash cannot leave files that nothing lists.
+    storage.files.remove(itemFolder(id));
+    storage.files.remove(SCRATCH_FOLDER);
+  });
+  await discardDraft(storage, draft(id, {}));
+}
+
+/** A job that is still making a new item is not in History yet, so it goes on. */
+export async function clearHistory(storage: Storage): Promise<void> {
+  const { files } = storage;
+  await storage.write(async (sql) => {
+    await sql`DELETE FROM jobs WHERE result IS NOT NULL`;
+    await abandon(
+      sql,
+      await sql`DELETE FROM jobs WHERE itemId IN (SELECT id FROM items) RETURNING id`,
+    );
+    await sql`DELETE FROM items`;
+    await removeSentReportsWithoutItem(sql);
+
+    const inUse = (await pendingJobs(sql)).map(({ itemId }) => itemId);
+    for (const id of files.list(ITEMS_FOLDER)) {
+      if (!inUse.includes(id)) files.remove(itemFolder(id));
+    }
+    files.remove(SCRATCH_FOLDER);
+  });
+  await discardAllDrafts(storage);
+}
+
+/** At launch: drops old exports, and jobs that made no item once the user has seen how they ended. */
+export async function removeLeftovers(storage: Storage): Promise<void> {
+  storage.files.remove(SCRATCH_FOLDER);
+  await storage.write(async (sql) => {
+    const leftovers = await sql<{ itemId: string }>`
+      DELETE FROM jobs WHERE itemId IN (
+        SELECT itemId FROM jobs
+        EXCEPT SELECT id FROM items
+        EXCEPT SELECT itemId FROM jobs WHERE result IS NULL
+        EXCEPT SELECT itemId FROM jobs WHERE seenAt IS NULL AND screen IS NOT NULL)
+      RETURNING itemId`;
+    for (const { itemId } of leftovers) storage.files.remove(itemFolder(itemId));
+  });
+}
