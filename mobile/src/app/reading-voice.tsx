@@ -1,0 +1,1 @@
+export { ReadingVoiceScreen as default } from '../features/settings/reading-voice-screen.tsx';

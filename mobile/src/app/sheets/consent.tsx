@@ -1,0 +1,1 @@
+export { ConsentSheet as default } from '../../features/consent/consent-sheet.tsx';

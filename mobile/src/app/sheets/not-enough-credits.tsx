@@ -1,0 +1,1 @@
+export { NotEnoughCreditsSheet as default } from '../../features/billing/not-enough-credits-sheet.tsx';

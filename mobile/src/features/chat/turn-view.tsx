@@ -1,0 +1,75 @@
+import { COSTS } from '@multitool/contract';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SpendButton, SpendIconButton } from '../../account/spend-button.tsx';
+import type { Turn } from '../../jobs/tools/conversation.ts';
+import { useProgress } from '../../jobs/use-job.ts';
+import { ActionBar, CopyButton } from '../../results/action-bar.tsx';
+import { Charge, JobOutcome } from '../../results/job-outcome.tsx';
+import { StageLine } from '../../results/job-progress.tsx';
+import { Markdown } from '../../results/markdown/markdown.tsx';
+import { ReportButton } from '../../results/report-button.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { space } from '../../ui/theme.ts';
+import { QuestionBubble } from './question-bubble.tsx';
+import type { Ask } from './use-ask.ts';
+import type { Conversation } from './use-conversation.ts';
+import { Versions } from './versions.tsx';
+
+export interface TurnViewProps {
+  conversation: Conversation;
+  turn: Turn;
+  ask: Ask;
+  onEdit: (turn: Turn) => void;
+}
+
+export function TurnView({ conversation, turn, ask, onEdit }: TurnViewProps) {
+  const { t } = useTranslation();
+  const { result } = turn;
+  const busy = conversation.running !== null;
+  const askAgain = {
+    credits: COSTS[turn.tool],
+    disabled: busy,
+    onPress: () => ask(turn.tool, turn.input),
+  };
+
+  return (
+    <View style={styles.turn}>
+      {turn.id === conversation.contextStartId && (
+        <Notice tone="info" title={t('chat.olderDropped')} />
+      )}
+      <QuestionBubble question={turn.input} onEdit={busy ? undefined : () => onEdit(turn)} />
+      {!result && <GrowingAnswer turn={turn} />}
+      {result?.output ? <Markdown text={result.output} /> : null}
+      {result && (
+        <JobOutcome result={result}>
+          <SpendButton {...askAgain} small label={t('common.retry')} />
+        </JobOutcome>
+      )}
+      {result?.output ? (
+        <ActionBar>
+          <CopyButton text={result.output} />
+          <SpendIconButton {...askAgain} icon={RefreshCw} label={t('chat.regenerate')} />
+          <ReportButton job={turn} />
+          <Charge result={result} />
+        </ActionBar>
+      ) : null}
+      {!busy && <Versions conversation={conversation} turn={turn} />}
+    </View>
+  );
+}
+
+/** The only part of the screen that renders again as text arrives. */
+function GrowingAnswer({ turn }: { turn: Turn }) {
+  const text = useProgress(turn.id, 'text');
+  const waiting = useProgress(turn.id, 'waitingFor') !== null;
+  return (
+    <>
+      {text !== '' && <Markdown streaming text={text} />}
+      {(text === '' || waiting) && <StageLine job={turn} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ turn: { gap: space.sm, paddingVertical: space.sm } });

@@ -1,0 +1,47 @@
+import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useAccountUpdates } from '../../account/use-account.ts';
+import { useJobTracking } from '../../jobs/use-job-tracking.ts';
+import { useDirection } from '../../ui/direction.ts';
+import { typography, useTheme } from '../../ui/theme.ts';
+
+const PAGE = {
+  headerShadowVisible: false,
+  headerTitleAlign: 'center',
+  headerBackButtonDisplayMode: 'minimal',
+  headerTitleStyle: { fontSize: typography.heading.fontSize, fontWeight: '600' },
+} as const;
+
+const SHEET = {
+  presentation: 'formSheet',
+  headerShown: false,
+  sheetAllowedDetents: 'fitToContents',
+  sheetCornerRadius: 24,
+} as const;
+
+export function AppStack() {
+  useAccountUpdates();
+  useJobTracking();
+  const { dark, colors } = useTheme();
+  const base = dark ? DarkTheme : DefaultTheme;
+  const { background, text, line } = colors;
+  const theme = {
+    ...base,
+    colors: { ...base.colors, background, card: background, text, primary: text, border: line },
+  };
+
+  return (
+    <LocaleProvider direction={useDirection()}>
+      <ThemeProvider value={theme}>
+        <StatusBar style="auto" />
+        <Stack screenOptions={({ route }) => (route.name.startsWith('sheets/') ? SHEET : PAGE)}>
+          <Stack.Screen name="(tabs)" options={{ headerShown: false, title: '' }} />
+          <Stack.Screen
+            name="paywall"
+            options={{ presentation: 'modal', headerBackVisible: false }}
+          />
+        </Stack>
+      </ThemeProvider>
+    </LocaleProvider>
+  );
+}
