@@ -1,0 +1,20 @@
+/* A phone draws no focus ring around a text field. */
+input,
+textarea {
+  outline: none;
+}
+
+/* The closest to a phone's system font, where it is installed. */
+:is(div, span, p, li, a, h1, h2, h3, td, th, input, textarea):not(.katex *, pre *) {
+  font-family:
+    -apple-system, Inter, Roboto, 'Noto Sans Arabic UI', system-ui, sans-serif !important;
+}
+
+/* A native header keeps a long title clear of its buttons, and its buttons clear of the edge. */
+div:has(> h1[aria-level='1']:only-child) {
+  max-width: calc(100vw - 190px) !important;
+  margin-inline: 0 !important;
+}
+div:has(> h1[aria-level='1']:only-child) + div > * {
+  margin-inline-end: 12px;
+}
