@@ -1,0 +1,27 @@
+import { expect, test } from 'vitest';
+import { loopbackProvider } from '../../../test/support/loopback-provider.ts';
+import { silence } from '../../../test/support/sample-files.ts';
+import { filesOnDisk } from '../../../test/support/stored-files.ts';
+import { serverForTest } from '../../../test/support/test-server.ts';
+
+// What a working bucket must do is checked by `npm run test:s3`.
+test.each([
+  ['refuses', { status: 507, body: '<Error><Code>Full</Code></Error>' }, 'failed'],
+  ['hangs up on', (response) => response.destroy(), 'busy'],
+])('an upload that the bucket %s fails, and leaves nothing on disk', async (_, reply, code) => {
+  const bucket = await loopbackProvider(reply);
+  const server = await serverForTest({
+    env: {
+      S3_ENDPOINT: bucket.url,
+      S3_BUCKET: 'media',
+      S3_ACCESS_KEY_ID: 'id',
+      S3_SECRET_ACCESS_KEY: 'key',
+    },
+  });
+  const user = await server.newUser();
+
+  const { body } = await user.request('POST', '/v1/uploads', await silence(60));
+
+  expect(body.error.code).toBe(code);
+  expect(await filesOnDisk(server)).toEqual([]);
+});
