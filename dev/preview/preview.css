@@ -18,3 +18,12 @@ div:has(> h1[aria-level='1']:only-child) {
 div:has(> h1[aria-level='1']:only-child) + div > * {
   margin-inline-end: 12px;
 }
+
+/* A phone draws a citation mark as a pill, and has a font that stretches roots and brackets. */
+a[href^='citation:'] {
+  border-radius: 8px;
+  padding-inline: 2px;
+}
+math {
+  font-family: 'STIX Two Math', 'Cambria Math', 'DejaVu Math TeX Gyre', math;
+}
