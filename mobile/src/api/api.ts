@@ -63,6 +63,7 @@ export function createApi(backendUrl: string, identity: Identity, files: Files) 
     });
 
   return {
+    token: async () => (await identity.install()).token,
     anonUserId: async () => (await identity.install()).anonUserId,
 
     account: async () => Account.parse(await json('GET', '/v1/account')),
