@@ -8,7 +8,6 @@ import { serverForFile } from '../../../test/support/test-server.ts';
 
 const server = serverForFile();
 const arrivingFiles = () => readdir(server.services.media.incomingFolder);
-const patiently = { timeout: 20_000 };
 
 async function post(bytes, headers) {
   const user = await server.newUser();
@@ -85,17 +84,17 @@ test('a client that reads no answer until it has sent everything is let finish',
 });
 
 test('an upload that breaks off leaves no file', async () => {
-  await expect.poll(arrivingFiles, patiently).toEqual([]);
+  await expect.poll(arrivingFiles).toEqual([]);
   const { upload } = await beginUpload(await jpeg());
-  await expect.poll(arrivingFiles, patiently).toHaveLength(1);
+  await expect.poll(arrivingFiles).toHaveLength(1);
 
   upload.destroy();
 
-  await expect.poll(arrivingFiles, patiently).toEqual([]);
+  await expect.poll(arrivingFiles).toEqual([]);
 });
 
 test('a refused upload leaves no file', async () => {
   await post(Buffer.from('Just some text'));
 
-  await expect.poll(arrivingFiles, patiently).toEqual([]);
+  await expect.poll(arrivingFiles).toEqual([]);
 });
