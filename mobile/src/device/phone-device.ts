@@ -1,4 +1,4 @@
-import { phoneAudio } from './audio/audio.ts';
+import { phoneAudio } from './audio/phone-audio.ts';
 import { phoneCallAudio } from './audio/call-audio.ts';
 import { phoneConnectivity } from './connectivity.ts';
 import type { Device } from './device.ts';

@@ -1,3 +1,25 @@
-export type Audio = 'UNBUILT';
+import type { Files } from '../files.ts';
+import type { AudioDriver } from './driver.ts';
+import { createPlayer, type Player } from './player.ts';
+import { createRecorder, type Recorder } from './recorder.ts';
+import { createSession, type Claim } from './session.ts';
 
-export const phoneAudio = (): Audio => 'UNBUILT';
+/** The one owner of the phone's audio, so that only one thing plays or records at a time. */
+export interface Audio {
+  /** For a video or a live call, which make their own sound. */
+  claim: Claim<'video' | 'call'>;
+  player: Player;
+  recorder: Recorder;
+  /** Lets the user choose a sound or video file. Null if they chose none. */
+  pickFile: AudioDriver['pickFile'];
+}
+
+export function createAudio(driver: AudioDriver, files: Files): Audio {
+  const claim = createSession(driver);
+  return {
+    claim,
+    player: createPlayer(driver, files, claim),
+    recorder: createRecorder(driver, claim),
+    pickFile: driver.pickFile,
+  };
+}

@@ -1,1 +1,67 @@
-export default {} as const;
+export default {
+  audio: {
+    play: 'Play',
+    pause: 'Pause',
+    resume: 'Resume',
+    position: 'Position',
+    positionOf: '{{position}} of {{duration}}',
+    busy: 'Finish the recording or call first.',
+    unplayable: "This phone can't play that file.",
+  },
+  reading: {
+    replay: 'Read aloud again',
+    pause: 'Pause reading',
+    resume: 'Resume reading',
+    stop: 'Stop reading',
+    preparing: 'Preparing the voice',
+  },
+  dictation: {
+    start: 'Dictate',
+    perMinute: '{{price}} a minute',
+    listening: 'Listening',
+    discard: 'Discard dictation',
+    kept: 'Your dictation is saved ({{length}})',
+    insert: 'Insert as text',
+  },
+  recording: {
+    record: 'Record',
+    running: 'Recording',
+    paused: 'Recording paused',
+    finish: 'Finish',
+    saving: 'Saving the recording',
+    hint: 'You can lock the phone or leave this screen. Recording ends by itself at {{limit}}.',
+    title: 'Recording, {{when}}',
+    discard: 'Discard recording',
+    noSpace: 'Your phone is nearly out of space. Free some, then record.',
+  },
+  transcript: {
+    intro: {
+      title: 'Turn speech into text',
+      detail: 'Lectures, meetings and interviews, with timestamps and speakers.',
+    },
+    points: {
+      record: 'Record for up to an hour, even with the phone locked',
+      import: 'Or import a sound or video file of up to {{megabytes, number}} MB',
+      price: '{{price}} a minute. You see the total before you pay.',
+    },
+    import: 'Import a file',
+    tooLarge: 'This file is over {{megabytes, number}} MB. Choose a smaller one.',
+    measuring: 'Uploading to work out the price',
+    kept: 'The recording is safe on your phone.',
+    ready: {
+      title: 'Ready to transcribe',
+      detail: 'The recording is saved in History, so you can also do this later.',
+    },
+    start: 'Transcribe',
+    startRest: 'Transcribe the rest',
+    startUpTo: 'Transcribe up to {{time}}',
+    short: {
+      title: 'Your credits cover this up to {{time}}',
+      detail: 'The rest costs {{price}}, and you can do it later. No minute is paid for twice.',
+    },
+    topUp: 'Add credits',
+    endsAt: 'The transcript ends at {{time}} of {{length}}',
+    speaker: 'Speaker {{number, number}}',
+    playFromHere: 'Plays the recording from here',
+  },
+} as const;

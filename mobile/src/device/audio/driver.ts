@@ -1,0 +1,54 @@
+export type MicrophoneUse = 'recording' | 'dictation';
+export type AudioUse = 'playback' | 'video' | 'call' | MicrophoneUse;
+
+export interface SpeakerEvents {
+  /** Also tells of a pause made by the system or from the lock screen. */
+  onStatus: (status: { playing: boolean; position: number; duration: number }) => void;
+  onFinished: () => void;
+  onFailed: () => void;
+}
+
+export interface Speaker {
+  load: (uri: string) => void;
+  play: () => void;
+  pause: () => void;
+  seek: (seconds: number) => void;
+  close: () => void;
+}
+
+export interface MicrophoneStatus {
+  /** By the user, or by the system for a phone call. */
+  paused: boolean;
+  seconds: number;
+  /** From 0, silence, to 1. */
+  level: number;
+}
+
+export interface Microphone {
+  /** The file that is being written, in `captureFolder`. */
+  path: string;
+  status: () => MicrophoneStatus;
+  pause: () => void;
+  resume: () => void;
+  close: () => Promise<void>;
+}
+
+export interface PickedFile {
+  name: string;
+  uri: string;
+  size: number | undefined;
+  /** Removes the temporary copy, if the picker made one. */
+  release: () => void;
+}
+
+/** The native calls under `Audio`, which is all of it that development and tests replace. */
+export interface AudioDriver {
+  activate: (use: AudioUse) => Promise<void>;
+  deactivate: () => Promise<void>;
+  /** The title is for the lock screen. */
+  openSpeaker: (title: string, events: SpeakerEvents) => Speaker;
+  /** Starts recording. `onEnded` tells of an end that the app did not ask for. */
+  openMicrophone: (maxSeconds: number, onEnded: () => void) => Promise<Microphone>;
+  captureFolder: string;
+  pickFile: () => Promise<PickedFile | null>;
+}

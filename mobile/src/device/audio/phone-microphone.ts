@@ -1,0 +1,63 @@
+import { AudioModule, AudioQuality, IOSOutputFormat, type RecordingOptions } from 'expo-audio';
+import { Platform } from 'react-native';
+import type { Microphone } from './driver.ts';
+
+/** Where expo-audio writes, inside the documents folder. */
+export const CAPTURE_FOLDER = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
+
+const SILENT_DECIBELS = -55;
+
+// A bare AAC stream can be read up to its last frame, while an M4A that was never closed is lost.
+const SOUND = { extension: '.aac', sampleRate: 16_000, numberOfChannels: 1, bitRate: 32_000 };
+
+// No file name: iOS opens the recorder again when its media service restarts, which would empty
+// a file of the same name.
+const options = (): RecordingOptions => ({
+  ...SOUND,
+  directory: 'document',
+  isMeteringEnabled: true,
+  ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH },
+  android: { outputFormat: 'aac_adts', audioEncoder: 'aac' },
+  web: {},
+});
+
+function createRecorder() {
+  const { ios, android, ...shared } = options();
+  // The constructor takes one platform's options, laid flat.
+  return new AudioModule.AudioRecorder({ ...shared, ...(Platform.OS === 'ios' ? ios : android) });
+}
+
+export async function openMicrophone(maxSeconds: number, onEnded: () => void): Promise<Microphone> {
+  const recorder = createRecorder();
+  try {
+    await recorder.prepareToRecordAsync(options());
+    // A native limit holds under a locked screen, where Android runs no JavaScript timers.
+    recorder.record({ forDuration: maxSeconds });
+  } catch (error) {
+    recorder.release();
+    throw error;
+  }
+  const subscription = recorder.addListener('recordingStatusUpdate', ({ isFinished }) => {
+    if (isFinished) onEnded();
+  });
+  const uri = recorder.uri ?? '';
+
+  return {
+    path: `${CAPTURE_FOLDER}${uri.slice(uri.lastIndexOf('/'))}`,
+    status() {
+      const { isRecording, durationMillis, metering = SILENT_DECIBELS } = recorder.getStatus();
+      const level = Math.min(1, Math.max(0, 1 - metering / SILENT_DECIBELS));
+      return { paused: !isRecording, seconds: durationMillis / 1000, level };
+    },
+    pause: () => recorder.pause(),
+    resume: () => recorder.record(),
+    async close() {
+      subscription.remove();
+      try {
+        await recorder.stop();
+      } finally {
+        recorder.release();
+      }
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import { createStore } from 'zustand/vanilla';
+import type { AudioDriver, Microphone, MicrophoneStatus, MicrophoneUse } from './driver.ts';
+import type { Claim } from './session.ts';
+
+export const LEVEL_INTERVAL_MS = 100;
+// Stopping takes a moment, which must not spill into another paid minute.
+const STOPPING_SECONDS = 0.5;
+
+export interface Take {
+  id: string;
+  use: MicrophoneUse;
+  /** The file as the microphone writes it. It is usable up to wherever a crash leaves it. */
+  path: string;
+}
+
+export type Recorder = ReturnType<typeof createRecorder>;
+
+export function createRecorder(driver: AudioDriver, claim: Claim) {
+  const store = createStore<(Take & MicrophoneStatus) | null>(() => null);
+  let input: { microphone: Microphone; end: () => void } | null = null;
+
+  function readStatus() {
+    if (input) store.setState(input.microphone.status());
+  }
+
+  async function stop() {
+    if (!input) return;
+    const { microphone, end } = input;
+    input = null;
+    // The file holds what was said, however the microphone closes.
+    await Promise.allSettled([microphone.close()]);
+    end();
+  }
+
+  return {
+    getState: store.getState,
+    subscribe: store.subscribe,
+    captureFolder: driver.captureFolder,
+    stop,
+
+    /** Null if the microphone is in use. `onEnded` is called once, whatever ends the take. */
+    async start(
+      { id, use, maxMinutes }: Omit<Take, 'path'> & { maxMinutes: number },
+      onEnded: (take: Take) => void,
+    ): Promise<Take | null> {
+      const release = await claim(use, () => void stop());
+      if (!release) return null;
+      try {
+        const maxSeconds = maxMinutes * 60 - STOPPING_SECONDS;
+        const microphone = await driver.openMicrophone(maxSeconds, () => void stop());
+        const take = { id, use, path: microphone.path };
+        const timer = setInterval(readStatus, LEVEL_INTERVAL_MS);
+        const end = () => {
+          clearInterval(timer);
+          release();
+          store.setState(null, true);
+          onEnded(take);
+        };
+        input = { microphone, end };
+        store.setState({ ...take, ...microphone.status() }, true);
+        return take;
+      } catch (error) {
+        release();
+        throw error;
+      }
+    },
+
+    setPaused(paused: boolean) {
+      if (paused) input?.microphone.pause();
+      else input?.microphone.resume();
+      readStatus();
+    },
+  };
+}

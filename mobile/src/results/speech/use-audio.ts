@@ -1,0 +1,45 @@
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Audio } from '../../device/audio/audio.ts';
+import type { Playback, Player } from '../../device/audio/player.ts';
+import type { Recorder } from '../../device/audio/recorder.ts';
+import { useDevice } from '../../device/device.ts';
+import { useToast } from '../../ui/toast.tsx';
+
+/** Gives a function that passes an answer on, and tells the user if it is "the microphone is in use". */
+export function useTellIfBusy(): <Answer>(answer: Answer) => Answer {
+  const { t } = useTranslation();
+  const toast = useToast();
+  return (answer) => {
+    if (!answer) toast(t('audio.busy'));
+    return answer;
+  };
+}
+
+export function useAudioClaim(): Audio['claim'] {
+  const { claim } = useDevice().audio;
+  const tellIfBusy = useTellIfBusy();
+  return async (use, onLost) => tellIfBusy(await claim(use, onLost));
+}
+
+export function usePlay(): Player['play'] {
+  const { player } = useDevice().audio;
+  const tellIfBusy = useTellIfBusy();
+  return async (track, fromSeconds) => tellIfBusy(await player.play(track, fromSeconds));
+}
+
+/** One fact about what is playing. Only a change in that fact renders again. */
+export function usePlayback<Fact>(select: (playback: Playback) => Fact): Fact {
+  const { player } = useDevice().audio;
+  return useSyncExternalStore(player.subscribe, () => select(player.getState()));
+}
+
+export function useIsPlaying(trackId: string): boolean {
+  return usePlayback(({ track, playing }) => playing && track?.id === trackId);
+}
+
+/** One fact about what is being recorded. */
+export function useTake<Fact>(select: (take: ReturnType<Recorder['getState']>) => Fact): Fact {
+  const { recorder } = useDevice().audio;
+  return useSyncExternalStore(recorder.subscribe, () => select(recorder.getState()));
+}
