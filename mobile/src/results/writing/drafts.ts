@@ -1,0 +1,31 @@
+import type { DocumentType, OutlineSlide, Tone } from '@multitool/contract';
+import { draft } from '../../storage/drafts.ts';
+
+export interface Notes {
+  notes: string;
+  /** False for an example or another tool's result, which can be had again. */
+  typed: boolean;
+}
+
+export const DOCUMENT_DRAFT = draft<Notes & { type: DocumentType; words: number }>('document', {
+  notes: '',
+  typed: false,
+  type: 'report',
+  words: 1000,
+});
+
+export const SLIDES_DRAFT = draft<Notes & { tone: Tone; slideCount: number }>('slides', {
+  notes: '',
+  typed: false,
+  tone: 'professional',
+  slideCount: 8,
+});
+
+interface OutlineDraft {
+  /** Null before there is an outline, and once it has become a deck. */
+  outline: OutlineSlide[] | null;
+  /** The last job that was taken in, so that seeing it again does not undo the user's edits. */
+  jobId: string | null;
+}
+
+export const OUTLINE_DRAFT = draft<OutlineDraft>('outline', { outline: null, jobId: null });
