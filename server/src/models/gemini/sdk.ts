@@ -36,6 +36,6 @@ export function baseConfig(signal: AbortSignal): GenerateContentConfig {
   return { abortSignal: signal, httpOptions: { extraBody: { safetySettings: SAFETY_SETTINGS } } };
 }
 
-function hasStatus(error: unknown): error is { status: number } {
+export function hasStatus(error: unknown): error is { status: number } {
   return error instanceof Error && 'status' in error && typeof error.status === 'number';
 }
