@@ -27,3 +27,12 @@ a[href^='citation:'] {
 math {
   font-family: 'STIX Two Math', 'Cambria Math', 'DejaVu Math TeX Gyre', math;
 }
+
+/* An iPhone lays every table out left to right, and the app orders the columns to suit. */
+table {
+  direction: ltr;
+}
+th,
+td {
+  unicode-bidi: plaintext;
+}
