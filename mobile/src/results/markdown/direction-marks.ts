@@ -30,9 +30,13 @@ export function markLines(
   });
 }
 
-/** For where a mark has no effect: Android lays every table cell out in the system's direction. */
+/** For where a mark is not enough: Android lays every table cell out in the system's direction. */
 export function embed(inlines: Inline[], direction: Direction): Inline[] {
-  return [invisible(EMBEDDINGS[direction]), ...inlines, invisible(END_OF_EMBEDDING)];
+  return [
+    invisible(MARKS[direction] + EMBEDDINGS[direction]),
+    ...inlines,
+    invisible(END_OF_EMBEDDING),
+  ];
 }
 
 /** Keeps the brackets and signs at the ends of code in place in a right-to-left line. */
