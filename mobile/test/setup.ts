@@ -1,5 +1,7 @@
 import { configure } from '@testing-library/react-native';
 import '@shopify/flash-list/jestSetup';
+import 'expo-router/testing-library';
+import { getLocales } from 'expo-localization';
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -16,12 +18,20 @@ jest.mock(
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-localization', () => {
-  const getLocales = jest.fn(() => [{ languageTag: 'en-US', regionCode: 'US' }]);
-  return { getLocales, useLocales: getLocales, useCalendars: () => [{ uses24hourClock: false }] };
+  const locales = jest.fn();
+  return {
+    getLocales: locales,
+    useLocales: locales,
+    useCalendars: () => [{ uses24hourClock: false }],
+  };
 });
+
+// The router's set-up mocks Reanimated with too little for gestures. The real one runs under Jest.
+jest.dontMock('react-native-reanimated');
 
 beforeEach(() => {
   jest.clearAllMocks();
+  getLocales.mockReturnValue([{ languageTag: 'en-US', regionCode: 'US' }]);
   // Screens update when the database or the network answers, as on a phone, and tests wait for that.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { ScrollView } from 'react-native';
 import { tap, type } from '../../../test/app.tsx';
 import { ask, exchange, inChat } from '../../../test/chatting.ts';
 
@@ -178,5 +179,41 @@ describe('versions', () => {
     await tap('Stop editing');
 
     expect(screen.getByDisplayValue('Is it sweet')).toBeOnTheScreen();
+  });
+});
+
+describe('scrolling up while an answer streams', () => {
+  const scrollTo = (y) =>
+    fireEvent.scroll(screen.getByLabelText('Messages'), {
+      nativeEvent: {
+        contentOffset: { y },
+        contentSize: { height: 5000 },
+        layoutMeasurement: { height: 600 },
+      },
+    });
+
+  async function scrolledUp() {
+    (await ask(await inChat())).write('Line 1');
+    await screen.findByText('Line 1');
+    await scrollTo(4400);
+    await scrollTo(3000);
+  }
+
+  test('the position holds as the answer grows', async () => {
+    await scrolledUp();
+    ScrollView.prototype.scrollToEnd.mockClear();
+
+    await fireEvent(screen.getByLabelText('Messages'), 'contentSizeChange', 400, 6000);
+
+    expect(ScrollView.prototype.scrollToEnd).not.toHaveBeenCalled();
+  });
+
+  test('a button jumps to the latest text', async () => {
+    await scrolledUp();
+    ScrollView.prototype.scrollToEnd.mockClear();
+
+    await tap('Jump to latest');
+
+    expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalled();
   });
 });
