@@ -17,7 +17,7 @@ import type { IncomingFile } from './incoming.ts';
 import { damagedFile, noSound, unsupportedFormat } from './refusals.ts';
 
 // An HLS playlist names other files, which the reader would go on to open.
-const CONTAINERS = ALL_FORMATS.filter((container) => container !== HLS);
+export const CONTAINERS = ALL_FORMATS.filter((container) => container !== HLS);
 /** What can be copied, without decoding, into a container that the provider takes. */
 const CODECS = new Set([
   ...['aac', 'mp3', 'opus', 'vorbis', 'flac'],
