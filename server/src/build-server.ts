@@ -7,6 +7,7 @@ import { authenticated } from './identity/authenticate.ts';
 import { deleteAccountRoute, installRoute } from './identity/routes.ts';
 import { jobRoutes } from './jobs/routes.ts';
 import type { Runner } from './jobs/runner.ts';
+import { callRoute } from './live/routes.ts';
 import { mediaRoutes } from './media/routes.ts';
 import { reportRoutes } from './reports/routes.ts';
 import type { Services } from './services.ts';
@@ -26,6 +27,7 @@ export async function buildServer(
 ): Promise<App> {
   const app = createApp(services, options.trustProxy);
   await options.extend?.(app);
+  await callRoute(app, services);
 
   app.get('/health', async () => {
     await sql`select 1`.execute(services.db);
