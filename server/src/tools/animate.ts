@@ -1,3 +1,40 @@
-import type { ToolFunction } from './tool.ts';
+import type { AnimateInput } from '@multitool/contract';
+import { requireMedia } from './replies.ts';
+import type { ToolContext, ToolFunction } from './tool.ts';
 
-export const animate: ToolFunction<'animate'> = () => Promise.reject(new Error('UNBUILT'));
+const SECONDS = 5;
+const START_TIMEOUT_MS = 120_000;
+
+const ANIMATE_RULE = 'Make one continuous shot, with this photo as its first frame.';
+const DEFAULT_MOTION = 'Bring the scene to life with gentle, natural movement.';
+
+/** What the provider holds is deleted by a sweep, once the job has ended and cannot be resumed. */
+export const animate: ToolFunction<'animate'> = async (input, context) => {
+  const { models, media, operation, progress, signal } = context;
+  progress.stage('generating');
+  const operationId = operation.id ?? (await buyVideo(input, context));
+  try {
+    await operation.remember(operationId);
+    const video = requireMedia(await models.video.collect(operationId, context));
+    progress.stage('saving');
+    return { output: await media.saveOutput('out', video.bytes) };
+  } finally {
+    // A canceled job's row may never have got the id, or may be going with its user's data.
+    if (signal.aborted) await models.video.discard(operationId);
+  }
+};
+
+async function buyVideo({ uploadId, prompt = '' }: AnimateInput, context: ToolContext) {
+  const photo = await context.media.readPhoto(uploadId);
+  context.signal.throwIfAborted();
+  return context.models.video.start(
+    {
+      photo,
+      prompt: `${ANIMATE_RULE}\n\n${prompt || DEFAULT_MOTION}`,
+      aspectRatio: photo.height > photo.width ? '9:16' : '16:9',
+      seconds: SECONDS,
+    },
+    // Not the job's signal: breaking off would leave an operation whose id we never learned.
+    AbortSignal.timeout(START_TIMEOUT_MS),
+  );
+}

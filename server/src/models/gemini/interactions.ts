@@ -10,7 +10,7 @@ import type { GeminiSettings } from '../model-settings.ts';
 import { providerError } from '../provider-errors.ts';
 import { callGemini } from './sdk.ts';
 
-type InteractionRequest =
+export type InteractionRequest =
   Interactions.InteractionCreateParams.CreateModelInteractionParamsNonStreaming;
 
 // The codes come bare and with a prefix, as in `safety` and `image_safety`.
@@ -40,10 +40,14 @@ export function createInteraction(
 ): Promise<GoogleGenAIInteraction> {
   return callGemini(settings, signal, (client) =>
     client.interactions.create(request, oneAttempt(signal)).catch((error: unknown) => {
-      if (!RefusedRequest.safeParse(error).success) throw error;
+      if (!isRefusal(error)) throw error;
       throw new AppError('refused', 'The model provider refused the request');
     }),
   );
+}
+
+export function isRefusal(error: unknown): boolean {
+  return RefusedRequest.safeParse(error).success;
 }
 
 /** The SDK would try five times, and so could buy the same thing five times. */
