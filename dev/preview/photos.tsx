@@ -1,4 +1,48 @@
+import { useEffect, useImperativeHandle, useState } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import type { CameraProps } from '../../mobile/src/device/camera.tsx';
 import type { Files } from '../../mobile/src/device/files.ts';
 import type { Photos } from '../../mobile/src/device/photos.ts';
+import { redrawPhoto } from '../../mobile/src/device/redraw-photo.ts';
+import { saveToDownloads } from './files.ts';
+import { photograph, PRODUCT, WORKSHEET } from './sample-scenes.ts';
 
-export const previewPhotos: (files: Files) => Photos = () => 'UNBUILT';
+/** The gallery is the browser's file chooser, and the cameras look at drawings. */
+export function previewPhotos(files: Files): Photos {
+  function download(fileUri: string) {
+    saveToDownloads(fileUri);
+    return Promise.resolve(true);
+  }
+
+  return {
+    async pick(source, path) {
+      const uri = await (source === 'camera' ? photograph(PRODUCT) : chooseFile());
+      if (uri !== undefined) await files.moveIn(uri, path);
+      return uri !== undefined;
+    },
+    redraw: (redrawing) => redrawPhoto(files, redrawing),
+    saveToGallery: download,
+    saveToFolder: download,
+    Camera,
+  };
+}
+
+function chooseFile(): Promise<string | undefined> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+      accept: 'image/*',
+    });
+    input.oncancel = input.onchange = () =>
+      resolve(input.files?.[0] && URL.createObjectURL(input.files[0]));
+    input.click();
+  });
+}
+
+function Camera({ ref, torch, onReady }: CameraProps) {
+  const [uri, setUri] = useState<string>();
+  useEffect(() => void photograph(WORKSHEET).then(setUri), []);
+  useImperativeHandle(ref, () => ({ capture: () => Promise.resolve(uri) }));
+  const style = [StyleSheet.absoluteFill, { opacity: torch ? 1 : 0.88 }];
+  return uri !== undefined && <Image source={{ uri }} onLoad={onReady} style={style} />;
+}

@@ -1,33 +1,70 @@
-import type { ToolInputs } from '@multitool/contract';
-import type { ToolHandler } from '../tool-handler.ts';
+import type { ImageInput, MediaPath, MusicInput } from '@multitool/contract';
+import type { Size } from '../../device/redraw-photo.ts';
+import type { Sql } from '../../storage/database.ts';
+import { saveItem, setSearchText } from '../../storage/items.ts';
+import { outputFile } from '../local-job.ts';
+import type { StartedJob, ToolHandler } from '../tool-handler.ts';
 
-export interface Inputs {
-  image: ToolInputs['image'];
-  edit: ToolInputs['edit'];
-  animate: ToolInputs['animate'];
-  music: ToolInputs['music'];
+export interface Photo extends Size {
+  path: string;
 }
 
-export const imageHandler: ToolHandler<'image', Inputs['image']> = {
-  follow: 'poll',
-  serverInput: ({ input }) => input,
-  save: () => Promise.reject(new Error('UNBUILT')),
+export interface PhotoInput {
+  photo: Photo;
+  prompt: string;
+}
+
+export interface Inputs {
+  image: ImageInput;
+  edit: PhotoInput;
+  animate: PhotoInput;
+  music: MusicInput;
+}
+
+async function saveToHistory(
+  sql: Sql,
+  { id, itemId, tool, input }: StartedJob<{ prompt: string }>,
+  thumbnailPath: string | null,
+): Promise<void> {
+  await saveItem(sql, { id: itemId, tool, title: input.prompt, jobId: id, thumbnailPath });
+  await setSearchText(sql, itemId, id, input.prompt);
+}
+
+const makesOneFile = { follow: 'poll', mediaOf: (output: MediaPath) => [output] } as const;
+
+const takesPhoto: Pick<ToolHandler<'edit', PhotoInput>, 'keepFiles' | 'serverInput'> = {
+  keepFiles: async ({ photo, prompt }, keep) => ({
+    photo: { ...photo, path: await keep(photo.path) },
+    prompt,
+  }),
+  serverInput: async ({ input }, { upload }) => ({
+    uploadId: await upload(input.photo.path),
+    prompt: input.prompt,
+  }),
 };
 
-export const editHandler: ToolHandler<'edit', Inputs['edit']> = {
-  follow: 'poll',
+export const imageHandler: ToolHandler<'image', ImageInput> = {
+  ...makesOneFile,
   serverInput: ({ input }) => input,
-  save: () => Promise.reject(new Error('UNBUILT')),
+  save: (sql, job, output) => saveToHistory(sql, job, outputFile(job, output)),
 };
 
-export const animateHandler: ToolHandler<'animate', Inputs['animate']> = {
-  follow: 'poll',
-  serverInput: ({ input }) => input,
-  save: () => Promise.reject(new Error('UNBUILT')),
+/** A photo and all its edits are one item, as the turns of a conversation are. */
+export const editHandler: ToolHandler<'edit', PhotoInput> = {
+  ...makesOneFile,
+  ...takesPhoto,
+  started: (sql, job) => saveToHistory(sql, job, job.input.photo.path),
+  save: (sql, job, output) => saveToHistory(sql, job, outputFile(job, output)),
 };
 
-export const musicHandler: ToolHandler<'music', Inputs['music']> = {
-  follow: 'poll',
+export const animateHandler: ToolHandler<'animate', PhotoInput> = {
+  ...makesOneFile,
+  ...takesPhoto,
+  save: (sql, job) => saveToHistory(sql, job, job.input.photo.path),
+};
+
+export const musicHandler: ToolHandler<'music', MusicInput> = {
+  ...makesOneFile,
   serverInput: ({ input }) => input,
-  save: () => Promise.reject(new Error('UNBUILT')),
+  save: (sql, job) => saveToHistory(sql, job, null),
 };
