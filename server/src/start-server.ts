@@ -12,7 +12,7 @@ import { runSweeps, type Sweep } from './sweeps.ts';
 
 const LAST_EVENTS_MS = 250;
 
-export interface Server {
+interface Server {
   port: number;
   /** Takes no more work, gives what is running time to finish, refunds the rest and closes all. */
   stop: () => Promise<void>;

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
-import { runStatement, withDatabase } from '../../dev/server/local-database.ts';
+import { cutConnections } from '../support/database.ts';
 import { heldChat, question } from '../support/held-text.ts';
 import { eventStream, loopbackProvider } from '../support/loopback-provider.ts';
 import { startProcess } from '../support/server-process.ts';
@@ -38,23 +38,11 @@ test("a cancel ends a killed process's job", async () => {
   expect(await user.cancel(id)).toMatchObject({ status: 'canceled', output: 'Light' });
 });
 
-/** Cuts every connection to a server's database and refuses new ones. Returns the way back. */
-async function cutDatabase({ databaseUrl }) {
-  const name = new URL(databaseUrl).pathname.slice(1);
-  const run = (statement) => runStatement(withDatabase(databaseUrl, 'postgres'), statement);
-  const mend = () => run(`alter database ${name} allow_connections true`);
-  onTestFinished(mend);
-  await run(`alter database ${name} allow_connections false`);
-  await run(`select pg_terminate_backend(pid) from pg_stat_activity
-    where datname = '${name}' and usename = current_user`);
-  return mend;
-}
-
 test('while the database is away, requests are answered as busy', async () => {
   const server = await serverForTest();
   const user = await server.subscriber();
 
-  await cutDatabase(server);
+  onTestFinished(await cutConnections(server.databaseUrl));
 
   const { status, body } = await user.putJob('chat', question());
   expect([status, body.error.code]).toEqual([503, 'busy']);
@@ -79,7 +67,7 @@ test('a connection that is cut inside a transaction is answered as busy', async 
 test('an answer that finishes while the database is away is not lost', async () => {
   const server = await serverForTest();
   const chat = await heldChat(server, await server.subscriber());
-  const mend = await cutDatabase(server);
+  const mend = await cutConnections(server.databaseUrl);
 
   chat.call.say('Light scatters');
   chat.call.finish();

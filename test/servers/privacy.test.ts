@@ -1,9 +1,9 @@
-import { gunzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../../server/src/db/database.ts';
 import { question } from '../support/held-text.ts';
 import { eventStream, loopbackProvider } from '../support/loopback-provider.ts';
+import { loopbackSentry } from '../support/loopback-sentry.ts';
 import { jpeg } from '../support/sample-files.ts';
 import { startProcess } from '../support/server-process.ts';
 import { registerUser } from '../support/test-user.ts';
@@ -17,12 +17,11 @@ const NOT_JSON = eventStream(MARKER);
 /** Sends the marker down every path, good and bad, and then stops the server. */
 async function plantMarker() {
   const provider = await loopbackProvider(ANSWER, QUOTING_ERROR, NOT_JSON, ANSWER);
-  const sentry = await loopbackProvider({ body: {} });
+  const sentry = await loopbackSentry();
   const server = await startProcess('dev/server/main.ts', {
     TEXT_BASE_URL: `${provider.url}/v1`,
     TEXT_MODEL: 'echo',
-    SENTRY_DSN: `${sentry.url.replace('//', '//key@')}/1`,
-    SENTRY_TRACES_SAMPLE_RATE: '1',
+    ...sentry.settings,
   });
   const user = await registerUser(server.url);
   await user.billing('subscribe', { plan: 'monthly' });
@@ -47,10 +46,7 @@ async function plantMarker() {
   await user.request('GET', `/${MARKER}`);
 
   await server.kill('SIGTERM');
-  const envelopes = sentry.requests.map(({ headers, bytes }) =>
-    String(headers['content-encoding'] === 'gzip' ? gunzipSync(bytes) : bytes),
-  );
-  return { server, envelopes: envelopes.join('\n') };
+  return { server, envelopes: sentry.text() };
 }
 
 async function everyRow({ databaseUrl }) {

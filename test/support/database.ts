@@ -15,6 +15,20 @@ export async function createDatabase() {
   await runStatement(server, `alter database ${name} set synchronous_commit = off`);
   return {
     url: withDatabase(server, name),
-    drop: () => runStatement(server, `drop database ${name} with (force)`),
+    async drop() {
+      // Not `with (force)`, which an ordinary role may not use while autovacuum is at work.
+      await cutConnections(withDatabase(server, name));
+      await runStatement(server, `drop database ${name}`);
+    },
   };
+}
+
+/** Cuts our connections to a database and refuses new ones. Returns the way back. */
+export async function cutConnections(url) {
+  const name = new URL(url).pathname.slice(1);
+  const run = (statement) => runStatement(withDatabase(url, 'postgres'), statement);
+  await run(`alter database ${name} allow_connections false`);
+  await run(`select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = '${name}' and usename = current_user`);
+  return () => run(`alter database ${name} allow_connections true`);
 }

@@ -30,7 +30,7 @@ export const Purchase = z.discriminatedUnion('kind', [Subscription, Pack]);
 export type Purchase = z.infer<typeof Purchase>;
 
 /** Only a reason to read these customers again. Nothing is granted on an event's word. */
-export interface BillingEvent {
+interface BillingEvent {
   id: string;
   type: string;
   customerIds: string[];

@@ -29,7 +29,7 @@ export interface WalletsTable {
   updatedAt: Date;
 }
 
-export interface LedgerTable {
+interface LedgerTable {
   id: GeneratedAlways<string>;
   walletId: string;
   type: LedgerEntry['type'];

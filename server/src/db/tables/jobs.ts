@@ -22,7 +22,7 @@ export interface JobsTable {
   /** What a failure gives back: the whole cost, or the current minute of a live call. */
   reservation: Reservation;
   language: Language;
-  /** Stored only for a job that goes through the queue, and only until it ends. */
+  /** A queued job's input, or a live call's meter. It is erased when the job ends. */
   input: Json;
   output: Json;
   cutOff: Generated<boolean>;
