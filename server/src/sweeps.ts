@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { syncDueCustomers } from './billing/sync.ts';
 import { deleteOldCounters } from './db/counters.ts';
 import { isPassingFault } from './db/passing-faults.ts';
+import { discardEndedOperations } from './jobs/discard-operations.ts';
 import { eraseUncollectedOutputs } from './jobs/erase-output.ts';
 import { sweepJobs } from './jobs/sweep-jobs.ts';
 import { sweepMedia } from './media/retention.ts';
@@ -15,6 +16,7 @@ export interface Sweep {
 /** Periodic work. Every instance runs all of it, so each sweep is safe to run twice at once. */
 export const SWEEPS: Record<string, Sweep> = {
   jobs: { everyMs: 3000, run: sweepJobs },
+  operations: { everyMs: 3000, run: discardEndedOperations },
   billing: { everyMs: 1000, run: syncDueCustomers },
   outputs: { everyMs: 60_000, run: eraseUncollectedOutputs },
   counters: { everyMs: 60_000, run: ({ db, now }) => deleteOldCounters(db, now()) },

@@ -25,5 +25,6 @@ export const jobs = `
   ) with (fillfactor = 80);
   create index on jobs (user_id);
   create index on jobs (created_at) where finished_at is null;
+  create index on jobs (operation_id) where operation_id is not null;
   create index on jobs (output_expires_at) where output_expires_at is not null;
 `;
