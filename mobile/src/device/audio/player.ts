@@ -19,8 +19,8 @@ export interface Playback {
   playing: boolean;
   position: number;
   duration: number;
-  /** The id of the last track, if the phone could not play it. */
-  failedId: string | null;
+  /** The phone could not play the last track. */
+  failed: boolean;
 }
 
 const SILENCE: Playback = {
@@ -29,7 +29,7 @@ const SILENCE: Playback = {
   playing: false,
   position: 0,
   duration: 0,
-  failedId: null,
+  failed: false,
 };
 
 export const isWaiting = ({ track, part }: Playback) =>
@@ -76,7 +76,7 @@ export function createPlayer(driver: AudioDriver, files: Files, claim: Claim) {
       },
       onFailed() {
         stop(id);
-        setState({ failedId: id });
+        setState({ failed: true });
       },
     });
   }

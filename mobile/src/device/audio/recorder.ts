@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { AudioDriver, Microphone, MicrophoneStatus, MicrophoneUse } from './driver.ts';
 import type { Claim } from './session.ts';
 
-export const LEVEL_INTERVAL_MS = 100;
+const LEVEL_INTERVAL_MS = 100;
 // Stopping takes a moment, which must not spill into another paid minute.
 const STOPPING_SECONDS = 0.5;
 
@@ -23,6 +23,15 @@ export function createRecorder(driver: AudioDriver, claim: Claim) {
     if (input) store.setState(input.microphone.status());
   }
 
+  async function follow(take: Take, microphone: Microphone) {
+    const ended = new Promise<void>((end) => (input = { microphone, end }));
+    const timer = setInterval(readStatus, LEVEL_INTERVAL_MS);
+    store.setState({ ...take, ...microphone.status() }, true);
+    await ended;
+    clearInterval(timer);
+    store.setState(null, true);
+  }
+
   async function stop() {
     if (!input) return;
     const { microphone, end } = input;
@@ -38,27 +47,15 @@ export function createRecorder(driver: AudioDriver, claim: Claim) {
     captureFolder: driver.captureFolder,
     stop,
 
-    /** Null if the microphone is in use. `onEnded` is called once, whatever ends the take. */
-    async start(
-      { id, use, maxMinutes }: Omit<Take, 'path'> & { maxMinutes: number },
-      onEnded: (take: Take) => void,
-    ): Promise<Take | null> {
+    /** Null if the microphone is in use. `ended` settles whatever ends the take. */
+    async start({ id, use }: Omit<Take, 'path'>, maxMinutes: number) {
       const release = await claim(use, () => void stop());
       if (!release) return null;
       try {
         const maxSeconds = maxMinutes * 60 - STOPPING_SECONDS;
         const microphone = await driver.openMicrophone(maxSeconds, () => void stop());
-        const take = { id, use, path: microphone.path };
-        const timer = setInterval(readStatus, LEVEL_INTERVAL_MS);
-        const end = () => {
-          clearInterval(timer);
-          release();
-          store.setState(null, true);
-          onEnded(take);
-        };
-        input = { microphone, end };
-        store.setState({ ...take, ...microphone.status() }, true);
-        return take;
+        const take: Take = { id, use, path: microphone.path };
+        return { take, ended: follow(take, microphone).finally(release) };
       } catch (error) {
         release();
         throw error;

@@ -43,3 +43,8 @@ export function useTake<Fact>(select: (take: ReturnType<Recorder['getState']>) =
   const { recorder } = useDevice().audio;
   return useSyncExternalStore(recorder.subscribe, () => select(recorder.getState()));
 }
+
+/** The item that is being recorded, if there is one. */
+export function useRecordingId(): string | null {
+  return useTake((take) => (take?.use === 'recording' ? take.id : null));
+}

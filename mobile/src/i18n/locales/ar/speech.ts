@@ -12,18 +12,15 @@ export default {
     unplayable: 'لا يمكن تشغيل هذا الملف على هاتفك.',
   },
   reading: {
-    replay: 'إعادة القراءة الصوتية',
     pause: 'إيقاف القراءة مؤقتًا',
-    resume: 'متابعة القراءة',
     stop: 'إنهاء القراءة',
     preparing: 'جارٍ تجهيز الصوت',
   },
   dictation: {
     start: 'إملاء',
-    perMinute: '{{price}} للدقيقة',
     listening: 'جارٍ الاستماع',
     discard: 'حذف الإملاء',
-    kept: 'إملاؤك محفوظ ({{length}})',
+    kept: 'إملاؤك محفوظ',
     insert: 'تحويل إلى نص',
   },
   recording: {
@@ -34,7 +31,6 @@ export default {
     saving: 'جارٍ حفظ التسجيل',
     hint: 'يمكنك قفل الهاتف أو مغادرة هذه الشاشة. ينتهي التسجيل تلقائيًا عند {{limit}}.',
     title: 'تسجيل، {{when}}',
-    discard: 'حذف التسجيل',
     noSpace: 'توشك مساحة هاتفك على النفاد. أفرغ بعضها ثم سجّل.',
   },
   transcript: {
@@ -50,7 +46,7 @@ export default {
     import: 'استيراد ملف',
     tooLarge: 'يتجاوز هذا الملف {{megabytes, number}} ميغابايت. اختر ملفًا أصغر.',
     measuring: 'جارٍ الرفع لحساب السعر',
-    kept: 'التسجيل محفوظ على هاتفك.',
+    startOver: 'حذف والبدء من جديد',
     ready: {
       title: 'جاهز للتفريغ',
       detail: 'التسجيل محفوظ في السجل، فيمكنك تفريغه لاحقًا أيضًا.',
@@ -63,7 +59,7 @@ export default {
       detail: 'تكلفة الباقي {{price}}، ويمكنك تفريغه لاحقًا. لن تدفع ثمن أي دقيقة مرتين.',
     },
     topUp: 'إضافة نقاط',
-    endsAt: 'ينتهي النص عند {{time}} من {{length}}',
+    endsAt: 'ينتهي النص عند {{time}}',
     speaker: 'المتحدث {{number, number}}',
     playFromHere: 'يشغّل التسجيل من هنا',
   },

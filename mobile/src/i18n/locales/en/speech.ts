@@ -9,19 +9,16 @@ export default {
     unplayable: "This phone can't play that file.",
   },
   reading: {
-    replay: 'Read aloud again',
     pause: 'Pause reading',
-    resume: 'Resume reading',
     stop: 'Stop reading',
     preparing: 'Preparing the voice',
   },
   dictation: {
     start: 'Dictate',
-    perMinute: '{{price}} a minute',
     listening: 'Listening',
     discard: 'Discard dictation',
-    kept: 'Your dictation is saved ({{length}})',
-    insert: 'Insert as text',
+    kept: 'Dictation saved',
+    insert: 'Insert',
   },
   recording: {
     record: 'Record',
@@ -31,7 +28,6 @@ export default {
     saving: 'Saving the recording',
     hint: 'You can lock the phone or leave this screen. Recording ends by itself at {{limit}}.',
     title: 'Recording, {{when}}',
-    discard: 'Discard recording',
     noSpace: 'Your phone is nearly out of space. Free some, then record.',
   },
   transcript: {
@@ -47,7 +43,7 @@ export default {
     import: 'Import a file',
     tooLarge: 'This file is over {{megabytes, number}} MB. Choose a smaller one.',
     measuring: 'Uploading to work out the price',
-    kept: 'The recording is safe on your phone.',
+    startOver: 'Delete and start again',
     ready: {
       title: 'Ready to transcribe',
       detail: 'The recording is saved in History, so you can also do this later.',
@@ -60,7 +56,7 @@ export default {
       detail: 'The rest costs {{price}}, and you can do it later. No minute is paid for twice.',
     },
     topUp: 'Add credits',
-    endsAt: 'The transcript ends at {{time}} of {{length}}',
+    endsAt: 'The transcript ends at {{time}}',
     speaker: 'Speaker {{number, number}}',
     playFromHere: 'Plays the recording from here',
   },

@@ -1,0 +1,1 @@
+export { TranscribeScreen as default } from '../../features/transcribe/transcribe-screen.tsx';

@@ -1,0 +1,68 @@
+import { LIMITS } from '@multitool/contract';
+import type { Take } from '../../device/audio/recorder.ts';
+import type { Device } from '../../device/device.ts';
+import { deleteItem } from '../../jobs/delete-history.ts';
+import { itemFolder } from '../../storage/folders.ts';
+import { getItem, saveItem } from '../../storage/items.ts';
+import type { Kept } from '../../storage/kept-values.ts';
+import type { Storage } from '../../storage/storage.ts';
+import { DICTATION } from './dictation-draft.ts';
+import { keepAac, type Sound } from './keep-aac.ts';
+
+export const MAX_MINUTES = { recording: LIMITS.recordingMinutes, dictation: 10 };
+
+/** Takes that have begun and are not saved yet. After a crash, this says whose each file is. */
+export const UNSAVED_TAKES: Kept<Take[]> = { key: 'recorder/unsaved', initial: [] };
+
+/**
+ * Records into an item, or into the dictation draft. `saved` settles once the take has ended, for
+ * whatever reason, and is there. Null if the microphone is in use.
+ */
+export async function startTake(
+  device: Device,
+  storage: Storage,
+  { id, use }: Omit<Take, 'path'>,
+): Promise<{ saved: Promise<void> } | null> {
+  const started = await device.audio.recorder.start({ id, use }, MAX_MINUTES[use]);
+  if (!started) return null;
+  const { take, ended } = started;
+  const listed = storage.values.set(UNSAVED_TAKES, [...storage.values.get(UNSAVED_TAKES), take]);
+  return { saved: Promise.allSettled([listed, ended]).then(() => saveTake(device, storage, take)) };
+}
+
+/** At launch: saves what was being recorded when the app died. */
+export async function recoverTakes(device: Device, storage: Storage): Promise<void> {
+  const { recorder } = device.audio;
+  const takes = storage.values.get(UNSAVED_TAKES);
+  for (const name of storage.files.list(recorder.captureFolder)) {
+    const path = `${recorder.captureFolder}/${name}`;
+    if (!takes.some((take) => take.path === path)) storage.files.remove(path);
+  }
+  for (const take of takes) {
+    if (take.id !== recorder.getState()?.id) await saveTake(device, storage, take);
+  }
+}
+
+async function saveTake(device: Device, storage: Storage, { id, use, path }: Take): Promise<void> {
+  const { values, files } = storage;
+  if (use === 'dictation') {
+    const sound = await keepAac(device, path, `${DICTATION.key}/${id}`);
+    await values.set(DICTATION, { said: sound && { ...sound, id } });
+  } else {
+    const sound = await keepAac(device, path, itemFolder(id));
+    const isWanted = sound !== null && (await setItemSound(storage, id, sound));
+    if (!isWanted) await deleteItem(storage, id);
+  }
+  const others = values.get(UNSAVED_TAKES).filter((take) => take.id !== id);
+  await values.set(UNSAVED_TAKES, others);
+  files.remove(path);
+}
+
+/** False if the item has been deleted meanwhile. */
+export function setItemSound(storage: Storage, id: string, sound: Sound): Promise<boolean> {
+  return storage.write(async (sql) => {
+    const item = await getItem(sql, id);
+    if (item) await saveItem(sql, { ...item, content: sound });
+    return item !== null;
+  });
+}
