@@ -26,6 +26,9 @@ jest.mock('expo-localization', () => {
   };
 });
 
+// It runs a moment after import, needs a native runtime, and would fail whichever test is running.
+jest.mock('react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings');
+
 // The router's set-up mocks Reanimated with too little for gestures. The real one runs under Jest.
 jest.dontMock('react-native-reanimated');
 

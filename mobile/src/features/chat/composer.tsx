@@ -3,7 +3,9 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { discardDraft, useDraft } from '../../storage/drafts.ts';
+import { AttachButton, AttachmentPanel } from '../../results/pictures/attachment.tsx';
+import { DictationButton, DictationPanel } from '../../results/speech/dictation.tsx';
+import { discardDraft } from '../../storage/drafts.ts';
 import type { Kept } from '../../storage/kept-values.ts';
 import { useStorage } from '../../storage/storage.ts';
 import { Card } from '../../ui/card.tsx';
@@ -13,9 +15,10 @@ import { CharacterCounter, typedLength } from '../../ui/text-field.tsx';
 import { TextInput } from '../../ui/text-input.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space, TOUCH_TARGET } from '../../ui/theme.ts';
-import type { ChatDraft, Composition } from './chat-draft.ts';
+import type { ChatDraft } from './chat-draft.ts';
 import { SendButton, StopButton } from './send-button.tsx';
 import type { Ask } from './use-ask.ts';
+import { useComposition } from './use-composition.ts';
 import type { Conversation } from './use-conversation.ts';
 
 const COUNTER_SHOWN_FROM = 0.9 * LIMITS.messageCharacters;
@@ -32,20 +35,16 @@ interface ComposerProps {
 export function Composer({ conversation, kept, ask, mode, onStudyChange, begin }: ComposerProps) {
   const { t } = useTranslation();
   const storage = useStorage();
-  const [{ next, edit }, update] = useDraft(kept);
-  const { text, attachmentPath } = edit ?? next;
+  const composition = useComposition(kept, { dictateAtOnce: begin === 'dictating' });
+  const { text, attachmentPath, edit, stopEditing, attachment, dictation } = composition;
   const tool = edit?.tool === 'solve' && attachmentPath ? 'solve' : mode;
   const length = typedLength(text);
   const sendable = (length > 0 || attachmentPath !== null) && length <= LIMITS.messageCharacters;
 
-  function change(changes: Partial<Composition>) {
-    update(edit ? { edit: { ...edit, ...changes } } : { next: { ...next, ...changes } });
-  }
-
   async function send() {
     const parentId = edit ? edit.parentId : (conversation.thread.at(-1)?.id ?? null);
     if (!(await ask(tool, { parentId, text: cleanText(text), attachmentPath }))) return;
-    if (edit) update({ edit: null });
+    if (edit) stopEditing();
     else await discardDraft(storage, kept);
   }
 
@@ -56,26 +55,26 @@ export function Composer({ conversation, kept, ask, mode, onStudyChange, begin }
           <Text variant="label" color="accent" style={styles.editing}>
             {t('chat.editing')}
           </Text>
-          <IconButton
-            icon={X}
-            label={t('chat.stopEditing')}
-            onPress={() => update({ edit: null })}
-          />
+          <IconButton icon={X} label={t('chat.stopEditing')} onPress={stopEditing} />
         </View>
       )}
+      <AttachmentPanel attachment={attachment} />
+      <DictationPanel dictation={dictation} />
       <TextInput
         key={edit ? 'edit' : 'next'}
         multiline
         autoFocus={edit !== null || begin === 'typing'}
         label={conversation.thread.length > 0 ? t('chat.askFollowUp') : t('chat.askAnything')}
         value={text}
-        onChangeText={(typed) => change({ text: typed })}
+        onChangeText={composition.setText}
         style={styles.input}
       />
       {length > COUNTER_SHOWN_FROM && (
         <CharacterCounter text={text} max={LIMITS.messageCharacters} />
       )}
       <View style={styles.row}>
+        <AttachButton attachment={attachment} />
+        <DictationButton dictation={dictation} />
         <Chip
           role="switch"
           aria-label={t('chat.studyMode')}

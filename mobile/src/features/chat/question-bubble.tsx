@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Question } from '../../jobs/tools/chat.ts';
+import { PhotoThumbnail } from '../../results/pictures/photo-thumbnail.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { ContentText } from '../../ui/text.tsx';
 import { radius, space, TOUCH_TARGET, useTheme } from '../../ui/theme.ts';
@@ -15,6 +16,7 @@ export function QuestionBubble({ question, onEdit }: { question: Question; onEdi
         {onEdit && <IconButton icon={Pencil} label={t('chat.edit')} onPress={onEdit} />}
       </View>
       <View style={styles.content}>
+        {question.attachmentPath !== null && <PhotoThumbnail path={question.attachmentPath} />}
         {question.text !== '' && (
           <View style={[styles.bubble, { backgroundColor: colors.accentSoft }]}>
             <ContentText selectable>{question.text}</ContentText>

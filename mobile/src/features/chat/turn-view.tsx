@@ -10,6 +10,8 @@ import { Charge, JobOutcome } from '../../results/job-outcome.tsx';
 import { StageLine } from '../../results/job-progress.tsx';
 import { Markdown } from '../../results/markdown/markdown.tsx';
 import { ReportButton } from '../../results/report-button.tsx';
+import { ReadAloudButton } from '../../results/speech/read-aloud-button.tsx';
+import { MakeFrom } from '../../results/writing/make-from.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { space } from '../../ui/theme.ts';
 import { QuestionBubble } from './question-bubble.tsx';
@@ -50,12 +52,16 @@ export function TurnView({ conversation, turn, ask, onEdit }: TurnViewProps) {
       {result?.output ? (
         <ActionBar>
           <CopyButton text={result.output} />
+          <ReadAloudButton itemId={turn.itemId} text={result.output} />
           <SpendIconButton {...askAgain} icon={RefreshCw} label={t('chat.regenerate')} />
           <ReportButton job={turn} />
           <Charge result={result} />
         </ActionBar>
       ) : null}
       {!busy && <Versions conversation={conversation} turn={turn} />}
+      {result?.output && turn.id === conversation.thread.at(-1)?.id ? (
+        <MakeFrom text={result.output} />
+      ) : null}
     </View>
   );
 }

@@ -14,7 +14,7 @@ interface SwipeToDeleteProps {
   children: ReactNode;
 }
 
-/** Reveals Delete at the row's end. */
+/** Reveals Delete at the row's end. A screen reader uses the row's own action instead. */
 export function SwipeToDelete({ rowId, onDelete, children }: SwipeToDeleteProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -24,6 +24,7 @@ export function SwipeToDelete({ rowId, onDelete, children }: SwipeToDeleteProps)
 
   const renderDelete = () => (
     <IconButton
+      aria-hidden
       icon={Trash2}
       color="onAccent"
       label={t('common.delete')}

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'e
 import { StatusBar } from 'expo-status-bar';
 import { useAccountUpdates } from '../../account/use-account.ts';
 import { useJobTracking } from '../../jobs/use-job-tracking.ts';
+import { WithAudioBar } from '../../results/speech/audio-bar.tsx';
 import { useDirection } from '../../ui/direction.ts';
 import { typography, useTheme } from '../../ui/theme.ts';
 
@@ -34,13 +35,15 @@ export function AppStack() {
     <LocaleProvider direction={useDirection()}>
       <ThemeProvider value={theme}>
         <StatusBar style="auto" />
-        <Stack screenOptions={({ route }) => (route.name.startsWith('sheets/') ? SHEET : PAGE)}>
-          <Stack.Screen name="(tabs)" options={{ headerShown: false, title: '' }} />
-          <Stack.Screen
-            name="paywall"
-            options={{ presentation: 'modal', headerBackVisible: false }}
-          />
-        </Stack>
+        <WithAudioBar>
+          <Stack screenOptions={({ route }) => (route.name.startsWith('sheets/') ? SHEET : PAGE)}>
+            <Stack.Screen name="(tabs)" options={{ headerShown: false, title: '' }} />
+            <Stack.Screen
+              name="paywall"
+              options={{ presentation: 'modal', headerBackVisible: false }}
+            />
+          </Stack>
+        </WithAudioBar>
       </ThemeProvider>
     </LocaleProvider>
   );

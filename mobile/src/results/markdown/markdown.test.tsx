@@ -4,9 +4,6 @@ import { CONFIG, newUser, tap } from '../../../test/app.tsx';
 import { Providers } from '../../providers.tsx';
 import { Markdown } from './markdown.tsx';
 
-// It runs a moment after import, needs a native runtime, and would fail whichever test is running.
-jest.mock('react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings');
-
 const SOURCES = ['tea', 'coffee', 'tea'].map((title, position) => ({
   index: position + 1,
   title,
