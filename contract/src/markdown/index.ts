@@ -1,4 +1,4 @@
-export { isSafeLink, siteOf } from './links.ts';
+export { isSafeLink, siteOf, siteOfSource } from './links.ts';
 export { paragraphsFrom } from './paragraphs.ts';
 export { parseMarkdown } from './parse.ts';
 export * from './plain-text.ts';

@@ -3,7 +3,7 @@ import {
   directionOfBlocks,
   isSafeLink,
   parseMarkdown,
-  siteOf,
+  siteOfSource,
   writeMarkdown,
   type Block,
   type Inline,
@@ -39,7 +39,7 @@ export function paperFor(region: string | null): Paper {
 const text = (words: string): Inline => ({ type: 'text', text: printable(words) });
 
 function sourceItem({ title, url }: Citation): ListItem {
-  const site = siteOf(url) ?? url;
+  const site = siteOfSource({ title, url });
   const name = title.trim() || site;
   const link: Inline = { type: 'link', url, children: [text(name)] };
   const children = name === site ? [link] : [link, text(` · ${site}`)];
