@@ -36,3 +36,8 @@ th,
 td {
   unicode-bidi: plaintext;
 }
+
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -1,26 +1,69 @@
-import type { ToolInputs } from '@multitool/contract';
+import type { Deck, ToolInputs } from '@multitool/contract';
+import { plainText, titleOf } from '@multitool/contract/markdown';
+import type { Sql } from '../../storage/database.ts';
+import { getItem, saveItem, setSearchText, type Item } from '../../storage/items.ts';
 import type { ToolHandler } from '../tool-handler.ts';
+import { markdownOf, sectionsOf, type DocumentSection } from './document-sections.ts';
 
-export interface Inputs {
-  research: ToolInputs['research'];
-  slides: ToolInputs['slides'];
-  document: ToolInputs['document'];
-}
+export type Inputs = Pick<ToolInputs, 'research' | 'slides' | 'document'>;
+
+export type ItemKey = Pick<Item, 'id' | 'jobId'>;
+
+/** Enough of a text for its title and its line in History. */
+const OPENING_LENGTH = 1000;
 
 export const researchHandler: ToolHandler<'research', Inputs['research']> = {
-  follow: 'poll',
+  follow: 'stream',
   serverInput: ({ input }) => input,
-  save: () => Promise.reject(new Error('UNBUILT')),
+  async save(sql, { id: jobId, itemId: id, input }, { text }) {
+    const words = plainText(text);
+    const title = titleOf(text) ?? input.topic;
+    const preview = words.startsWith(`${title}\n`) ? words.slice(title.length) : words;
+    await saveItem(sql, { id, jobId, tool: 'research', title, preview });
+    await setSearchText(sql, id, 'report', `${input.topic}\n${words}`);
+  },
 };
 
 export const slidesHandler: ToolHandler<'slides', Inputs['slides']> = {
-  follow: 'poll',
+  follow: 'stream',
   serverInput: ({ input }) => input,
-  save: () => Promise.reject(new Error('UNBUILT')),
+  // An outline is a draft, which the Slides screen takes from its job.
+  async save(sql, { id: jobId, itemId: id, input }, deck) {
+    if (input.step === 'deck') await saveDeck(sql, { id, jobId }, deck);
+  },
 };
 
 export const documentHandler: ToolHandler<'document', Inputs['document']> = {
-  follow: 'poll',
+  follow: 'stream',
   serverInput: ({ input }) => input,
-  save: () => Promise.reject(new Error('UNBUILT')),
+  save: (sql, { id: jobId, itemId: id }, text) =>
+    saveDocument(sql, { id, jobId }, sectionsOf(text)),
 };
+
+export async function saveDeck(sql: Sql, { id, jobId }: ItemKey, deck: Deck): Promise<void> {
+  const [title = '', ...others] = deck.slides.map((slide) => slide.title);
+  const preview = others.filter(Boolean).join(' · ');
+  await saveItem(sql, { id, jobId, tool: 'slides', title, preview, content: deck });
+  const lines = deck.slides.flatMap((slide) => [slide.title, ...slide.bullets, slide.notes]);
+  await setSearchText(sql, id, 'deck', lines.join('\n'));
+}
+
+export async function saveDocument(
+  sql: Sql,
+  { id, jobId }: ItemKey,
+  sections: DocumentSection[],
+): Promise<void> {
+  const before = (await getItem<DocumentSection[]>(sql, id))?.content ?? [];
+  // The first line is the title, or a letter's subject.
+  const [title = '', ...rest] = plainText(markdownOf(sections).slice(0, OPENING_LENGTH)).split(
+    '\n',
+  );
+  const preview = rest.join(' ');
+  await saveItem(sql, { id, jobId, tool: 'document', title, preview, content: sections });
+
+  for (const [index, section] of sections.entries()) {
+    const old = before[index];
+    if (section.heading === old?.heading && section.body === old.body) continue;
+    await setSearchText(sql, id, String(index), plainText(markdownOf([section])));
+  }
+}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useScreenJob } from '../../jobs/use-job.ts';
 import { toolRoute } from '../routes.ts';
 
-type WritingTool = 'research' | 'slides' | 'document';
+export type WritingTool = 'research' | 'slides' | 'document';
 
 /** Opens a tool on its form, even while an earlier job of its own is running or unseen. */
 export const formRoute = (tool: WritingTool) => `${toolRoute(tool)}?begin=form`;

@@ -76,6 +76,7 @@ export default {
     write: 'كتابة',
     incomplete: 'غير مكتمل',
     heading: 'العنوان {{position, number}}',
+    addText: 'أضف نصًا',
     text: 'نص القسم {{position, number}}',
   },
   slides: {

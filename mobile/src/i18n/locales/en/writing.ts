@@ -66,6 +66,7 @@ export default {
     write: 'Write',
     incomplete: 'Incomplete',
     heading: 'Heading {{position, number}}',
+    addText: 'Add text',
     text: 'Text of section {{position, number}}',
   },
   slides: {

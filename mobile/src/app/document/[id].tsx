@@ -1,0 +1,1 @@
+export { SavedDocumentScreen as default } from '../../features/document/document-screen.tsx';

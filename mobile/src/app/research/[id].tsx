@@ -1,0 +1,1 @@
+export { SavedResearchScreen as default } from '../../features/research/research-screen.tsx';

@@ -1,0 +1,1 @@
+export { SavedDeckScreen as default } from '../../features/slides/slides-screen.tsx';

@@ -1,0 +1,1 @@
+export { SlidesScreen as default } from '../../features/slides/slides-screen.tsx';

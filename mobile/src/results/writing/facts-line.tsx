@@ -1,0 +1,32 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../ui/chip.tsx';
+import { Text } from '../../ui/text.tsx';
+import { space, TOUCH_TARGET } from '../../ui/theme.ts';
+
+/** What a result is, in a few words, with the way back to its tool's form. */
+export function FactsLine({ facts, onStartNew }: { facts: string[]; onStartNew?: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.line}>
+      <Text variant="caption" color="muted" style={styles.facts}>
+        {facts.join(' · ')}
+      </Text>
+      {onStartNew && (
+        <Chip highlighted={false} icon={Plus} label={t('writing.startNew')} onPress={onStartNew} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: TOUCH_TARGET,
+    marginBottom: -space.sm,
+  },
+  facts: { flex: 1 },
+});
