@@ -1,3 +1,4 @@
+import { I18nManager } from 'react-native';
 import type { Connectivity } from '../../mobile/src/device/connectivity.ts';
 import type { Device } from '../../mobile/src/device/device.ts';
 import type { Dialogs } from '../../mobile/src/device/dialogs.ts';
@@ -53,6 +54,8 @@ const permissions: Permissions = {
 };
 
 export async function previewDevice(backendUrl: string): Promise<Device> {
+  // Libraries ask this for the direction, and react-native-web leaves it unset.
+  Object.assign(I18nManager, { isRTL: layout.direction === 'rtl' });
   const files = await previewFiles();
   const audio = previewAudio(files);
   return {

@@ -1,0 +1,38 @@
+import { expect, test } from 'vitest';
+import { freshInstall } from './fresh-install.ts';
+
+async function oneItemInHistory(language) {
+  const app = await freshInstall({ language });
+  await app.subscribe();
+  await app.openTool('chat');
+  await app.type(app.t('chat.askAnything'), 'Tides');
+  await app.tap(`${app.t('chat.send')} ·`);
+  await app.control(app.t('chat.regenerate')).waitFor();
+  await app.back();
+  await app.tap(app.t('history.title'), 'tab');
+  return app;
+}
+
+async function swipe({ page }, row, distance) {
+  const { x, y, width, height } = await row.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const finger = (share) => [{ x: x + width / 2 + share * distance, y: y + height / 2 }];
+
+  await touch('touchStart', finger(0));
+  for (let step = 1; step <= 10; step++) await touch('touchMove', finger(step / 10));
+  await touch('touchEnd', []);
+}
+
+test.each([
+  ['en', 'left', -140],
+  ['ar', 'right', 140],
+])('in %s, a swipe to the %s reveals Delete', async (language, _, distance) => {
+  const app = await oneItemInHistory(language);
+
+  await swipe(app, app.control('Tides'), distance);
+  await app.page.getByLabel(app.t('common.delete')).click();
+
+  await expect(app.see(app.t('history.empty.title'))).resolves.toBeUndefined();
+});
