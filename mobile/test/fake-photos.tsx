@@ -1,5 +1,7 @@
 import { useEffect, useImperativeHandle } from 'react';
 
+jest.mock('expo-image', () => ({ Image: jest.requireActual('react-native').View }));
+
 jest.mock('expo-video', () => {
   const { useState } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');

@@ -7,13 +7,19 @@ import { Touchable, type TouchableProps } from '../../ui/touchable.tsx';
 /** What lies over a picture is white on a dark shade in both themes. */
 export const OVERLAY = { ink: '#FFFFFF', shade: 'rgba(0, 0, 0, 0.6)', ground: '#000000' };
 
-type OverlayButtonProps = TouchableProps & { icon: Glyph; label: string };
+type OverlayButtonProps = TouchableProps & { icon: Glyph; label: string; large?: boolean };
 
-export function OverlayButton({ icon: Drawing, label, style, ...props }: OverlayButtonProps) {
+export function OverlayButton({
+  icon: Drawing,
+  label,
+  large,
+  style,
+  ...props
+}: OverlayButtonProps) {
   return (
     <Touchable aria-label={label} {...props} style={[styles.target, style]}>
-      <View aria-hidden style={styles.disc}>
-        <Drawing color={OVERLAY.ink} size={20} />
+      <View aria-hidden style={[styles.disc, large && styles.large]}>
+        <Drawing color={OVERLAY.ink} size={large ? 24 : 20} />
       </View>
     </Touchable>
   );
@@ -32,6 +38,7 @@ export function OverlayLabel({ text }: { text: string }) {
 const styles = StyleSheet.create({
   target: { alignItems: 'center', justifyContent: 'center' },
   disc: { padding: 6, borderRadius: radius.pill, backgroundColor: OVERLAY.shade },
+  large: { padding: space.md },
   label: {
     paddingHorizontal: space.md,
     paddingVertical: space.xs,

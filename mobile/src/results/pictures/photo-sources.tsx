@@ -40,7 +40,7 @@ export function PhotoSources({ picker, small }: { picker: PhotoPicker; small?: b
 export function PickerProblem({ picker: { problem } }: { picker: PhotoPicker }) {
   const { t } = useTranslation();
   if (problem === null) return null;
-  if (problem === 'noCamera') return <PermissionNotice permission="camera" />;
+  if (problem === 'cameraDenied') return <PermissionNotice permission="camera" />;
   return (
     <Notice
       tone="error"

@@ -24,7 +24,7 @@ export function usePhotoPicker({ folder, path, longestSide, onChange }: PhotoSlo
   const { files, photos } = device;
   const camera = usePermission('camera');
   const [busyWith, setBusyWith] = useState<PhotoSource | null>(null);
-  const [problem, setProblem] = useState<'noCamera' | 'tooLarge' | 'unopenable' | null>(null);
+  const [problem, setProblem] = useState<'cameraDenied' | 'tooLarge' | 'unopenable' | null>(null);
 
   function replaceWith(photo: Photo | null) {
     onChange(photo);
@@ -32,21 +32,23 @@ export function usePhotoPicker({ folder, path, longestSide, onChange }: PhotoSlo
     if (path?.startsWith(`${folder}/`)) files.remove(path);
   }
 
-  async function take(original: string) {
-    if (files.size(original) > LIMITS.imageBytes) return setProblem('tooLarge');
-    await importPhoto(device, original, folder, longestSide).then(replaceWith, () =>
-      setProblem('unopenable'),
-    );
+  /** Fills the slot from one of the app's own files, which stays as it is. */
+  async function copyFrom(file: string): Promise<Photo> {
+    const photo = await importPhoto(device, file, folder, longestSide);
+    replaceWith(photo);
+    return photo;
   }
 
   async function pick(source: PhotoSource) {
     setProblem(null);
-    if (source === 'camera' && !(await camera.request())) return setProblem('noCamera');
+    if (source === 'camera' && !(await camera.request())) return setProblem('cameraDenied');
 
     const original = `${SCRATCH_FOLDER}/${randomUUID()}`;
     setBusyWith(source);
     try {
-      if (await photos.pick(source, original)) await take(original);
+      if (!(await photos.pick(source, original))) return;
+      if (files.size(original) > LIMITS.imageBytes) return setProblem('tooLarge');
+      await copyFrom(original).catch(() => setProblem('unopenable'));
     } finally {
       setBusyWith(null);
       files.remove(original);
@@ -56,8 +58,9 @@ export function usePhotoPicker({ folder, path, longestSide, onChange }: PhotoSlo
   return {
     path,
     busyWith,
-    problem: problem === 'noCamera' && camera.status === 'granted' ? null : problem,
+    problem: problem === 'cameraDenied' && camera.status === 'granted' ? null : problem,
     pick,
+    copyFrom,
     remove: () => replaceWith(null),
   };
 }

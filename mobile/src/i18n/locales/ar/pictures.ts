@@ -37,7 +37,7 @@ export default {
     intro: { title: 'حوّل كلماتك إلى صورة', detail: 'اذكر الموضوع والمكان والأسلوب.' },
     prompt: 'صِف الصورة',
     shape: 'نسبة الأبعاد',
-    ratio: '{{across, number}}:{{down, number}}',
+    ratio: '{{width, number}}:{{height, number}}',
     examples: {
       first: 'كثبان رملية عند الغروب، بأسلوب ملصق سياحي',
       second: 'سوق قديم تضيئه الفوانيس، بالألوان المائية',

@@ -37,7 +37,7 @@ export default {
     },
     prompt: 'Describe the picture',
     shape: 'Aspect ratio',
-    ratio: '{{across, number}}:{{down, number}}',
+    ratio: '{{width, number}}:{{height, number}}',
     examples: {
       first: 'A mountain range at sunset, as a travel poster',
       second: 'A fox reading in a cosy library, in watercolour',

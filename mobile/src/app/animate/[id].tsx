@@ -1,0 +1,1 @@
+export { SavedVideoScreen as default } from '../../features/animate/video-result.tsx';

@@ -1,0 +1,1 @@
+export { AnimateScreen as default } from '../../features/animate/animate-screen.tsx';

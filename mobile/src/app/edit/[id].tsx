@@ -1,0 +1,1 @@
+export { EditedPhotoScreen as default } from '../../features/edit/edited-photo-screen.tsx';

@@ -1,0 +1,1 @@
+export { SavedImageScreen as default } from '../../features/image/image-result.tsx';

@@ -1,0 +1,1 @@
+export { SavedMusicScreen as default } from '../../features/music/music-result.tsx';

@@ -1,0 +1,64 @@
+import { LIMITS } from '@multitool/contract';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../ui/card.tsx';
+import { CharacterCounter, isSendable, TextField, typedLength } from '../../ui/text-field.tsx';
+import { TextInput } from '../../ui/text-input.tsx';
+import { ContentText } from '../../ui/text.tsx';
+import { space } from '../../ui/theme.ts';
+import { CopyButton } from '../action-bar.tsx';
+
+export function isPrompt(text: string): boolean {
+  return isSendable(text, LIMITS.promptCharacters);
+}
+
+export function isTooLong(text: string): boolean {
+  return typedLength(text) > LIMITS.promptCharacters;
+}
+
+interface PromptFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function PromptField(props: PromptFieldProps) {
+  return <TextField {...props} maxCharacters={LIMITS.promptCharacters} />;
+}
+
+/** A field of a line or two, for a screen that a picture fills. It counts only when it is too long. */
+export function FooterField(props: PromptFieldProps) {
+  return (
+    <Card style={styles.footerCard}>
+      <TextInput
+        {...props}
+        multiline
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
+        style={styles.footerInput}
+      />
+      {isTooLong(props.value) && (
+        <CharacterCounter text={props.value} max={LIMITS.promptCharacters} />
+      )}
+    </Card>
+  );
+}
+
+/** The words that a result was made from. */
+export function UsedPrompt({ text }: { text: string }) {
+  if (text === '') return null;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.words}>
+        <ContentText selectable>{text}</ContentText>
+      </View>
+      <CopyButton text={text} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  footerCard: { paddingVertical: 0, gap: 0 },
+  footerInput: { maxHeight: 96, paddingVertical: 14 },
+  card: { flexDirection: 'row', alignItems: 'flex-start', padding: space.xs, gap: 0 },
+  words: { flex: 1, paddingVertical: 10, paddingStart: space.md },
+});
