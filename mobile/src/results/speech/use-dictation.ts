@@ -1,6 +1,6 @@
 import { COSTS } from '@multitool/contract';
 import { randomUUID } from 'expo-crypto';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useSpendGate } from '../../account/use-spend-gate.ts';
@@ -77,7 +77,8 @@ export function useDictation({ onText, autoStart }: DictationOptions) {
     if (autoStart) begin();
   }, [autoStart]);
 
-  const text = job?.result?.output && wordsOf(job.result.output.segments);
+  const transcript = useIsFocused() ? job?.result?.output : null;
+  const text = transcript && wordsOf(transcript.segments);
   const deliver = useEffectEvent((words: string) => {
     onText(words);
     attempt(() => discardDraft(storage, DICTATION));
