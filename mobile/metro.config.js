@@ -1,10 +1,3 @@
-import { getDefaultConfig } from 'expo/metro-config';
+import { phoneMetroConfig } from './native/metro-config.js';
 
-const config = getDefaultConfig(import.meta.dirname);
-
-// A module runs when it is first used, so that launching costs only what Home needs.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
-
-export default config;
+export default phoneMetroConfig(import.meta.dirname);

@@ -1,0 +1,3 @@
+import { phoneMetroConfig } from '../../mobile/native/metro-config.js';
+
+export default phoneMetroConfig(import.meta.dirname);
