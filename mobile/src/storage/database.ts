@@ -2,6 +2,15 @@ import { Mutex } from 'async-mutex';
 import type { SqliteConnection, SqlValue } from '../device/sqlite.ts';
 import { MIGRATIONS } from './migrations.ts';
 
+const SETTINGS = `
+  -- A search may read all of History's text, which large, mapped pages make quicker.
+  PRAGMA page_size = 16384;
+  PRAGMA mmap_size = 268435456;
+  PRAGMA journal_mode = WAL;
+  PRAGMA foreign_keys = ON;
+  -- Deleted history is overwritten, not just unlinked.
+  PRAGMA secure_delete = ON`;
+
 /** Runs one statement, as a template tag. Each `${value}` is bound, never spliced in. */
 export type Sql = <Row>(parts: TemplateStringsArray, ...values: SqlValue[]) => Promise<Row[]>;
 
@@ -35,10 +44,7 @@ export async function openDatabase(
       }
     });
 
-  // Deleted history is overwritten, not just unlinked.
-  await connection.execAsync(
-    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
-  );
+  await connection.execAsync(SETTINGS);
   const [stored] = await sql<{ user_version: number }>`PRAGMA user_version`;
   for (const [index, migration] of migrations.entries()) {
     if (index < (stored?.user_version ?? 0)) continue;

@@ -28,7 +28,8 @@ export function listHistory(
     FROM items
     WHERE (updatedAt, id) < (${after.updatedAt}, ${after.id})
       AND (${tool} IS NULL OR tool = ${tool})
-      AND (${pattern} = '**' OR id IN (SELECT itemId FROM searchTexts WHERE text GLOB ${pattern}))
+      AND (${pattern} = '**'
+        OR EXISTS (SELECT 1 FROM searchTexts WHERE itemId = items.id AND text GLOB ${pattern}))
     ORDER BY updatedAt DESC, id DESC
     LIMIT ${HISTORY_PAGE_SIZE}`;
 }

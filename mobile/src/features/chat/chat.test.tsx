@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { ScrollView } from 'react-native';
 import { tap, type } from '../../../test/app.tsx';
 import { ask, exchange, inChat } from '../../../test/chatting.ts';
+import { rendersSoFar, streamingInChatOf } from '../../../test/long-chat.ts';
 
 const textsSent = (job) => job.input.messages.map(({ text }) => text);
 
@@ -216,4 +217,14 @@ describe('scrolling up while an answer streams', () => {
 
     expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalled();
   });
+});
+
+test('more text renders only the answer that is growing', async () => {
+  const job = await streamingInChatOf(10);
+  const before = rendersSoFar();
+
+  job.write(' well');
+  await screen.findByText('Begun well');
+
+  expect(rendersSoFar() - before).toBe(1);
 });
