@@ -47,6 +47,18 @@ test('a reply to noise does not leak into the next turn', async () => {
   expect(await call.exchange('[cough] Hello', 'Hi')).toMatchObject({ heard: 'Hello', reply: 'Hi' });
 });
 
+test('a reply that a noise has put off still reaches its turn', async () => {
+  const call = await inCall();
+  call.model.emit({ type: 'heard', text: 'Capital of Peru?' });
+  call.model.emit({ type: 'interrupted' });
+  call.model.emit({ type: 'turn_end' });
+
+  expect(await call.exchange('<noise>', 'Lima')).toMatchObject({
+    heard: 'Capital of Peru?',
+    reply: 'Lima',
+  });
+});
+
 test('a refusal withdraws the reply', async () => {
   const call = await inCall();
 

@@ -1,4 +1,88 @@
 import type { Translation } from '../../catalogue.ts';
 import type en from '../en/live.ts';
 
-export default {} satisfies Translation<typeof en>;
+export default {
+  call: {
+    start: 'ابدأ',
+    startAgain: 'ابدأ من جديد',
+    resume: 'استئناف',
+    rate: '{{credits}} للدقيقة',
+    soFar: '{{time}} · {{credits}} حتى الآن',
+    summary: '{{time}} · {{credits}}',
+    summaryWithRefund: '{{time}} · {{credits}} · {{refund}}',
+    terms: 'تتوقف المحادثة تلقائيًا بعد دقيقتين من الصمت.',
+    interrupt: 'مقاطعة',
+    transcript: 'نص المحادثة',
+    replay: 'إعادة الاستماع مجانًا',
+    status: {
+      connecting: 'جارٍ الاتصال',
+      reconnecting: 'جارٍ إعادة الاتصال',
+      paused: 'متوقف مؤقتًا',
+      listening: 'يستمع',
+      muted: 'الصوت مكتوم',
+      thinking: 'يفكّر',
+      speaking: 'يتحدث',
+      ended: 'انتهت المحادثة',
+    },
+    ended: {
+      silence: 'توقفت المحادثة بعد دقيقتين من الصمت',
+      disconnected: 'توقفت المحادثة لانقطاع الاتصال',
+      not_enough_credits: 'توقفت المحادثة لنفاد نقاطك',
+      no_microphone: 'الميكروفون قيد الاستخدام في مكان آخر',
+    },
+    dropped: {
+      title: 'انقطع الاتصال',
+      detail: 'انتظر قبل أن تتحدث. لن تبدأ دقيقة جديدة في هذه الأثناء.',
+    },
+    paused: {
+      title: 'الميكروفون متوقف',
+      detail: 'لن تبدأ دقيقة جديدة حتى تستأنف.',
+    },
+    oneMinuteLeft: 'نقاطك تكفي لدقيقة واحدة أخرى',
+    lastMinute: 'هذه دقيقتك الأخيرة',
+    unsaved: {
+      title: 'تعذّر الحفظ',
+      detail: 'قد تكون مساحة هاتفك ممتلئة. انسخ نص المحادثة قبل أن تغادر.',
+    },
+  },
+  voice: {
+    intro: {
+      title: 'تحدّث بحرية',
+      detail: 'اسأل بصوتك واسمع الجواب دون أن تلمس هاتفك.',
+    },
+    openings: 'افتتح بسؤال إن شئت',
+    examples: {
+      first: 'ماذا أطبخ بالعدس والأرز؟',
+      second: 'ساعدني في التدرّب على مقابلة عمل',
+      third: 'اختبرني في عواصم العالم',
+    },
+    tapToInterrupt: 'المس للمقاطعة',
+    mute: 'كتم الصوت',
+    end: 'إنهاء',
+  },
+  interpret: {
+    intro: {
+      title: 'لغتان وهاتف واحد',
+      detail: 'ضعا الهاتف بينكما وتحدّثا بالتناوب. تُترجم كل جملة وتُنطق بصوت مسموع.',
+    },
+    mine: 'لغتك',
+    theirs: 'لغة الطرف الآخر',
+    pair: '{{mine}} و{{theirs}}',
+    swap: 'تبديل اللغتين',
+    flip: 'توجيه النص نحو الطرف الآخر',
+    translating: 'يترجم',
+    languages: {
+      en: 'الإنجليزية',
+      fr: 'الفرنسية',
+      es: 'الإسبانية',
+      de: 'الألمانية',
+      pt: 'البرتغالية',
+      ja: 'اليابانية',
+      ko: 'الكورية',
+      ar: 'العربية',
+      hi: 'الهندية',
+      id: 'الإندونيسية',
+      tr: 'التركية',
+    },
+  },
+} satisfies Translation<typeof en>;

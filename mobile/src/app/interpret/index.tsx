@@ -1,0 +1,1 @@
+export { InterpretScreen as default } from '../../features/interpret/interpret-screen.tsx';

@@ -1,0 +1,1 @@
+export { LanguageSheet as default } from '../../features/interpret/language-sheet.tsx';

@@ -1,0 +1,1 @@
+export { SavedCallScreen as default } from '../../results/calls/saved-call-screen.tsx';
