@@ -21,3 +21,9 @@ test.each([
 ])('text pasted with %s equals the same text typed', (_, pasted) => {
   expect(userText(100).parse(pasted)).toBe('café\nnoir');
 });
+
+test('a letter under a pile of accents keeps them all', () => {
+  const piled = 'x' + '\u0301\u0316'.repeat(100);
+
+  expect(userText(1000).parse(piled)).toHaveLength(piled.length);
+});

@@ -2,6 +2,10 @@ import * as z from 'zod';
 
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
+// Normalizing sorts a letter's accents in quadratic time: 200,000 of them take a minute.
+// No language puts 30 on one letter, so a longer run is normalized in pieces.
+const PILE_OF_ACCENTS = /(\p{M}{30})/u;
+
 /** Counts code points, as the schemas do, so that an emoji or a rare kanji is one character. */
 export function characterCount(text: string): number {
   return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
@@ -16,7 +20,13 @@ export function firstCharacters(text: string, count: number): string {
 
 /** Makes pasted text equal to the same text typed: one line ending, one form of each accent. */
 export function cleanText(text: string): string {
-  return text.replace(/\r\n?/g, '\n').replaceAll('\0', '').normalize('NFC').trim();
+  return text
+    .replace(/\r\n?/g, '\n')
+    .replaceAll('\0', '')
+    .split(PILE_OF_ACCENTS)
+    .map((piece) => piece.normalize('NFC'))
+    .join('')
+    .trim();
 }
 
 export function userText(maxCharacters: number) {

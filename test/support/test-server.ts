@@ -72,9 +72,15 @@ async function startInstance({ databaseUrl, mediaDir, clock }, options = {}) {
     now: clock.now,
     ...overrides,
   };
+  const routes = [];
   const { port, stop } = await startServer(services, settings.server, {
     sweeps: {},
-    extend: (app) => billingRoute(app, services, store),
+    extend(app) {
+      app.addHook('onRoute', ({ method, url }) => {
+        if (method !== 'HEAD') routes.push({ method, url });
+      });
+      return billingRoute(app, services, store);
+    },
   });
 
   const url = `http://127.0.0.1:${port}`;
@@ -85,6 +91,7 @@ async function startInstance({ databaseUrl, mediaDir, clock }, options = {}) {
     mediaDir,
     clock,
     logs,
+    routes,
     services,
     store,
     db: services.db,

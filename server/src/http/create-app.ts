@@ -6,6 +6,7 @@ import { AppError } from '../errors.ts';
 import type { Services } from '../services.ts';
 import type { App } from './app.ts';
 import { errorHandler } from './error-handler.ts';
+import { parseJsonBodies } from './json-body.ts';
 import { parseInput } from './parse-input.ts';
 
 const JobParams = z.object({ jobId: z.guid().optional().catch(undefined) });
@@ -38,7 +39,7 @@ export function createApp(
   app.setNotFoundHandler(() => {
     throw new AppError('not_found', 'No such route');
   });
-  acceptEmptyJson(app);
+  parseJsonBodies(app);
   monitoring.watchRequests(app);
   app.addHook('onResponse', (request, reply, done) => {
     logRequest(request, reply);
@@ -51,17 +52,4 @@ function logRequest({ log, method, params, routeOptions }: FastifyRequest, reply
   const { jobId } = JobParams.parse(params ?? {});
   const ms = Math.round(reply.elapsedTime);
   log.info({ method, route: routeOptions.url, jobId, status: reply.statusCode, ms }, 'request');
-}
-
-/** Many clients label every request as JSON, also one that has no body. */
-function acceptEmptyJson(app: App): void {
-  const parse = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => {
-      if (body === '') done(null, undefined);
-      else void parse(request, body, done);
-    },
-  );
 }
