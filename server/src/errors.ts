@@ -16,6 +16,11 @@ export class AppError extends Error {
   }
 }
 
+/** The media store would not take a file. An operator must hear of it, and the phone may retry. */
+export class StoreError extends Error {
+  override readonly name = 'StoreError';
+}
+
 /** A reason not to start, in words that tell the operator what to do. */
 export class StartupError extends Error {
   override readonly name = 'StartupError';

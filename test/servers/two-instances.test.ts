@@ -105,7 +105,7 @@ test("a video whose worker has gone goes on from the provider's operation", asyn
 
   await second.sweep('jobs');
   const call = await tool.nextCall();
-  call.finish(`made by ${call.operation.id}`);
+  call.finish(`made by ${await call.operation.recall()}`);
 
   expect(await video.ended()).toMatchObject({ output: 'made by operation-1', refundedCredits: 0 });
 });

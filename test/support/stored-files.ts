@@ -9,9 +9,16 @@ export async function filesOnDisk(server) {
   return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
 }
 
+/** Lets time pass, sweeps, and counts the files that are left. */
+export async function filesLeftAfter(server, duration) {
+  server.clock.advance(duration);
+  await server.sweep('media');
+  return (await filesOnDisk(server)).length;
+}
+
 /** What a job of the user's is given to read and write files with. */
 export function mediaOfJob(server, user, id = randomUUID()) {
-  return jobMedia(server.services, { id, userId: user.id });
+  return jobMedia(server.services, { id, userId: user.id }, new AbortController().signal);
 }
 
 /** Replaces the next call of one of the store's functions. The real one is its first argument. */

@@ -9,7 +9,7 @@ export function toolContext({ models, ...overrides } = {}) {
     ...modelCall(),
     models: { ...fakeModels(instantPace), ...models },
     progress: { stage: vi.fn(), text: vi.fn(), part: vi.fn() },
-    operation: { id: undefined, remember: vi.fn() },
+    operation: { recall: vi.fn(), remember: vi.fn() },
     language: 'en',
     ...overrides,
   };

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { VideoModel } from '../../../server/src/models/media-models.ts';
 import { obeyMarks } from './marks.ts';
@@ -9,7 +10,9 @@ const RENDERING_MS = 10_000;
 export function fakeVideo(pace: Pace): VideoModel {
   return {
     start: ({ aspectRatio, prompt }) =>
-      Promise.resolve([aspectRatio, ...prompt.matchAll(/#(?:slow|fail|busy|refuse)/g)].join('')),
+      Promise.resolve(
+        [aspectRatio, randomUUID(), ...prompt.matchAll(/#(?:slow|fail|busy|refuse)/g)].join(''),
+      ),
 
     async collect(operationId, { signal }) {
       const finish = await obeyMarks(operationId, signal);

@@ -1,7 +1,7 @@
 import type { ErrorBody, ErrorCode } from '@multitool/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isPassingFault } from '../db/passing-faults.ts';
-import { AppError } from '../errors.ts';
+import { AppError, StoreError } from '../errors.ts';
 import type { Monitoring } from '../monitoring/monitoring.ts';
 
 const STATUS: Record<ErrorCode, number> = {
@@ -29,13 +29,18 @@ export function errorHandler(monitoring: Monitoring) {
       send(reply, refusal);
     } else if (isPassingFault(error)) {
       request.log.warn({ err: error }, 'a connection failed');
-      send(reply, new AppError('busy', 'Try again shortly'), 503);
+      sendOutage(reply);
     } else {
       request.log.error({ err: error }, 'request failed');
       monitoring.captureError(error, { requestId: request.id });
-      send(reply, new AppError('failed', `Request ${request.id} failed`));
+      if (error instanceof StoreError) sendOutage(reply);
+      else send(reply, new AppError('failed', `Request ${request.id} failed`));
     }
   };
+}
+
+function sendOutage(reply: FastifyReply) {
+  send(reply, new AppError('busy', 'Try again shortly'), 503);
 }
 
 function send(reply: FastifyReply, { code, message, details }: AppError, status = STATUS[code]) {

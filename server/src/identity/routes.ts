@@ -1,10 +1,10 @@
 import { InstallRequest } from '@multitool/contract';
 import type { App } from '../http/app.ts';
 import { rateLimitByAddress } from '../http/rate-limit.ts';
-import { cancelJobsOf } from '../jobs/cancel-job.ts';
 import type { Runner } from '../jobs/runner.ts';
 import type { Services } from '../services.ts';
-import { deleteUser, register } from './users.ts';
+import { deleteUser } from './delete-user.ts';
+import { register } from './users.ts';
 
 export function installRoute(app: App, services: Services): void {
   app.post(
@@ -16,9 +16,7 @@ export function installRoute(app: App, services: Services): void {
 
 export function deleteAccountRoute(app: App, services: Services, runner: Runner): void {
   app.delete('/v1/account', async ({ user }, reply) => {
-    // First, so that what they have reserved is back in the wallet for a later Restore.
-    await cancelJobsOf(services, runner, user.id);
-    await deleteUser(services.db, user.id);
+    await deleteUser(services, runner, user.id);
     return reply.status(204).send();
   });
 }

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { question } from '../../../test/support/held-text.ts';
+import { heldChat, question } from '../../../test/support/held-text.ts';
 import { serverForFile } from '../../../test/support/test-server.ts';
+import { endJob } from '../jobs/end-job.ts';
+import { renewLease } from '../jobs/lease.ts';
+import { openLiveJob } from '../jobs/live-minutes.ts';
 
 const server = serverForFile();
 
@@ -59,4 +62,26 @@ test("deleting one's data erases answers that were never collected", async () =>
   await user.request('DELETE', '/v1/account');
 
   expect(await server.db.selectFrom('jobs').selectAll().where('id', '=', id).execute()).toEqual([]);
+});
+
+/** A deletion that is waiting for a call's server to answer its cancel, until `release`. */
+async function deletionUnderWay(user) {
+  const call = { id: randomUUID(), userId: user.id, tool: 'voice', language: 'en' };
+  await openLiveJob(server.services, call);
+  const deletion = user.request('DELETE', '/v1/account');
+  await expect.poll(() => renewLease(server.services, call.id)).toBe('cancel_requested');
+  return {
+    release: () => Promise.all([endJob(server.services, call, { status: 'canceled' }), deletion]),
+  };
+}
+
+test("a job that starts while one's data is being deleted loses no credit", async () => {
+  const [user, reinstalled] = [await server.subscriber(), await server.newUser()];
+  const deletion = await deletionUnderWay(user);
+
+  await heldChat(server, user);
+  await deletion.release();
+
+  await reinstalled.billing('restore', { storeAccount: user.id });
+  expect(await reinstalled.credits()).toBe(500);
 });

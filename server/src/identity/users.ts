@@ -59,8 +59,3 @@ export async function setSuspendedAt(
     .executeTakeFirst();
   return numUpdatedRows > 0;
 }
-
-/** The user's jobs and reports go with the row, and their files at the next sweep. The wallet stays. */
-export async function deleteUser(db: Database, userId: string): Promise<void> {
-  await db.deleteFrom('users').where('id', '=', userId).execute();
-}

@@ -1,12 +1,12 @@
 import type { JobTool, ToolInputs } from '@multitool/contract';
-import { retryPassingFaults } from '../db/passing-faults.ts';
 import { AppError } from '../errors.ts';
 import { jobMedia } from '../media/job-media.ts';
 import type { Services } from '../services.ts';
 import { TOOLS } from '../tools/tool-table.ts';
 import type { ToolContext } from '../tools/tool.ts';
 import type { Outcome } from './end-job.ts';
-import { updateUnfinished, type JobRow } from './job-rows.ts';
+import type { JobRow } from './job-rows.ts';
+import { operationOf } from './operations.ts';
 
 /** Runs a job's tool, and turns whatever it returns or throws into an outcome. */
 export async function callTool<Name extends JobTool>(
@@ -15,18 +15,13 @@ export async function callTool<Name extends JobTool>(
   request: { tool: Name; input: ToolInputs[Name] },
   run: Pick<ToolContext, 'signal' | 'progress' | 'reportUsage'>,
 ): Promise<Outcome> {
-  const { db, log, models, monitoring } = services;
+  const { log, models, monitoring } = services;
   const context: ToolContext = {
     ...run,
     models,
-    media: jobMedia(services, job),
+    media: jobMedia(services, job, run.signal),
     language: job.language,
-    operation: {
-      id: job.operationId ?? undefined,
-      async remember(operationId) {
-        await retryPassingFaults(() => updateUnfinished(db, job.id).set({ operationId }).execute());
-      },
-    },
+    operation: operationOf(services, job.id),
   };
 
   try {

@@ -33,20 +33,6 @@ export async function cancelJob(services: Services, runner: Runner, key: JobKey)
   return endJob(services, key, { status: 'canceled' });
 }
 
-export async function cancelJobsOf(
-  services: Services,
-  runner: Runner,
-  userId: string,
-): Promise<void> {
-  const unfinished = await services.db
-    .selectFrom('jobs')
-    .select(['id', 'userId'])
-    .where('userId', '=', userId)
-    .where('finishedAt', 'is', null)
-    .execute();
-  await Promise.all(unfinished.map((job) => cancelJob(services, runner, job)));
-}
-
 async function waitForEnd(db: Database, key: JobKey): Promise<void> {
   for (let waited = 0; waited < PATIENCE_MS; waited += POLL_MS) {
     await sleep(POLL_MS);

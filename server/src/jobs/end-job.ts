@@ -2,7 +2,8 @@ import type { ErrorCode } from '@multitool/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { refund } from '../credits/spending.ts';
 import { lockWallet, saveWallet } from '../credits/wallet-store.ts';
-import type { Database } from '../db/database.ts';
+import type { Database, Trx } from '../db/database.ts';
+import { filesNamedIn, settleOutputs } from '../media/retention.ts';
 import type { Usage } from '../models/model-call.ts';
 import type { Services } from '../services.ts';
 import { countRefund } from './job-limits.ts';
@@ -28,7 +29,7 @@ export async function endJob(
   outcome: Outcome,
   usage: Usage[] = [],
 ): Promise<JobRow> {
-  const end = outcome.status === 'succeeded' ? markEnded : markEndedAndRefund;
+  const end = outcome.status === 'succeeded' ? markSucceeded : markEndedAndRefund;
   const ended = await end(db, job, outcome, now());
   if (!ended) return requireJob(db, job);
 
@@ -55,10 +56,21 @@ function markEnded(db: Database, job: JobKey, outcome: Outcome, now: Date) {
     .executeTakeFirst();
 }
 
+function markSucceeded(db: Database, job: JobKey, outcome: Outcome, now: Date) {
+  if (filesNamedIn(outcome.output).length === 0) return markEnded(db, job, outcome, now);
+  return db.transaction().execute((trx) => markEndedWithFiles(trx, job, outcome, now));
+}
+
+async function markEndedWithFiles(trx: Trx, job: JobKey, outcome: Outcome, now: Date) {
+  const ended = await markEnded(trx, job, outcome, now);
+  if (ended) await settleOutputs(trx, ended, now);
+  return ended;
+}
+
 function markEndedAndRefund(db: Database, job: JobKey, outcome: Outcome, now: Date) {
   return db.transaction().execute(async (trx) => {
     const wallet = await lockWallet(trx, job.userId, now);
-    const ended = await markEnded(trx, job, outcome, now);
+    const ended = await markEndedWithFiles(trx, job, outcome, now);
     if (!ended || (ended.status === 'canceled' && ended.output !== null)) return ended;
 
     const refundedCredits = ended.reservation.allowance + ended.reservation.pack;

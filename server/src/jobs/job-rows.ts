@@ -17,7 +17,6 @@ export const JOB_COLUMNS = [
   'output',
   'cutOff',
   'errorCode',
-  'operationId',
   'deadlineAt',
   'createdAt',
   'finishedAt',

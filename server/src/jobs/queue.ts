@@ -7,6 +7,8 @@ const QUEUE = 'jobs';
 /** Hands job ids to workers. Once a worker has a job, the job's lease watches over it. */
 export interface JobQueue {
   enqueue: (trx: Trx, jobId: string) => Promise<void>;
+  /** For a job that has had its turn once. */
+  enqueueFirst: (trx: Trx, jobId: string) => Promise<void>;
   /** Offers ids one at a time. An id is offered again if `take` throws, or its process dies in it. */
   work: (take: (jobId: string) => Promise<void>) => Promise<void>;
   stopWorking: () => Promise<void>;
@@ -36,6 +38,9 @@ export async function openJobQueue(databaseUrl: string, log: FastifyBaseLogger):
   return {
     async enqueue(trx, jobId) {
       await boss.send(QUEUE, { jobId }, { db: fromKysely(trx) });
+    },
+    async enqueueFirst(trx, jobId) {
+      await boss.send(QUEUE, { jobId }, { db: fromKysely(trx), priority: 1 });
     },
     async work(take) {
       const options = { burstWhenBatchFull: true, notifyPollingIntervalSeconds: 2 };

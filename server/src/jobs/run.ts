@@ -72,8 +72,9 @@ export function startRun(services: Services, job: JobRow, request: JobRequest): 
     if (TOOLS[request.tool].mode !== 'resumable') {
       end({ status: 'failed', errorCode: 'failed' });
     } else if (!isOver) {
-      // Not aborted, since the tool would then delete the work that another instance is to take up.
+      // When its lease runs out, another instance takes it up.
       leave();
+      tool.abort();
       events.emit('end');
     }
   }

@@ -1,15 +1,14 @@
-import type { Tool } from '@multitool/contract';
 import type { Services } from '../services.ts';
-import { TOOLS } from '../tools/tool-table.ts';
 import { endJob } from './end-job.ts';
 import { updateUnfinished } from './job-rows.ts';
+import { findOperation } from './operations.ts';
 
 /** Ends each job that no process vouches for, or puts it back in the queue if it can go on. */
 export async function sweepJobs(services: Services): Promise<void> {
   const now = services.now();
   const abandoned = await services.db
     .selectFrom('jobs')
-    .select(['id', 'userId', 'tool', 'deadlineAt'])
+    .select(['id', 'userId', 'deadlineAt'])
     .where('finishedAt', 'is', null)
     // A running job keeps its own deadline. One that waits in the queue has no lease.
     .where((eb) => eb(eb.fn.coalesce('leaseExpiresAt', 'deadlineAt'), '<=', now))
@@ -17,17 +16,14 @@ export async function sweepJobs(services: Services): Promise<void> {
 
   for (const job of abandoned) {
     const isOverdue = job.deadlineAt !== null && job.deadlineAt <= now;
-    if (isResumable(job.tool) && !isOverdue) await requeue(services, job.id, now);
-    else
-      await endJob(services, job, {
-        status: 'failed',
-        errorCode: isOverdue ? 'timeout' : 'failed',
-      });
+    // A video with no stored id may have been bought all the same, so it is not started again.
+    if (!isOverdue && (await findOperation(services.db, job.id))) {
+      await requeue(services, job.id, now);
+    } else {
+      const errorCode = isOverdue ? 'timeout' : 'failed';
+      await endJob(services, job, { status: 'failed', errorCode });
+    }
   }
-}
-
-function isResumable(tool: Tool): boolean {
-  return tool !== 'voice' && tool !== 'interpret' && TOOLS[tool].mode === 'resumable';
 }
 
 async function requeue({ db, queue }: Services, jobId: string, now: Date): Promise<void> {
@@ -36,6 +32,6 @@ async function requeue({ db, queue }: Services, jobId: string, now: Date): Promi
       .where('leaseExpiresAt', '<=', now)
       .set({ leaseExpiresAt: null })
       .executeTakeFirst();
-    if (numUpdatedRows > 0) await queue.enqueue(trx, jobId);
+    if (numUpdatedRows > 0) await queue.enqueueFirst(trx, jobId);
   });
 }

@@ -85,3 +85,14 @@ test("a job's input is erased when it ends", async () => {
 
   expect(await server.db.selectFrom('jobs').select('input').execute()).toEqual([{ input: null }]);
 });
+
+test('a job that is taken up again goes ahead of those that wait', async () => {
+  const { server, user, tool, call } = await busyWorker();
+  await user.putJob('research', research('waves'));
+  const { body } = await user.putJob('research', research('currents'));
+
+  await server.db.transaction().execute((trx) => server.services.queue.enqueueFirst(trx, body.id));
+  call.finish({});
+
+  expect((await tool.nextCall()).input.topic).toBe('currents');
+});

@@ -2,6 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import type { Insertable } from 'kysely';
 import type { Database } from '../db/database.ts';
 import type { FilesTable } from '../db/tables/media.ts';
+import { StoreError } from '../errors.ts';
 import type { Services } from '../services.ts';
 import type { Content } from './media-store.ts';
 import { requireRoom } from './quota.ts';
@@ -41,7 +42,7 @@ export async function storeFile(
   } catch (error) {
     // Our failure must not use up the user's quota.
     await db.updateTable('files').set({ userId: null }).where('id', '=', id).execute();
-    throw error;
+    throw new StoreError('The media store refused a write', { cause: error });
   }
 }
 

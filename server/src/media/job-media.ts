@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import type { MediaPath } from '@multitool/contract';
 import { addHours } from 'date-fns/addHours';
 import { fileTypeFromBuffer } from 'file-type';
+import { retryPassingFaults } from '../db/passing-faults.ts';
 import { AppError } from '../errors.ts';
 import type { MediaPart } from '../models/model-call.ts';
 import { filesOf, keepFile, storeFile, type MediaContext } from './files.ts';
@@ -28,7 +29,11 @@ export interface JobMedia {
   saveOutput: (name: string, bytes: Buffer) => Promise<MediaPath>;
 }
 
-export function jobMedia(context: MediaContext, job: { id: string; userId: string }): JobMedia {
+export function jobMedia(
+  context: MediaContext,
+  job: { id: string; userId: string },
+  signal: AbortSignal,
+): JobMedia {
   const { db, media, now } = context;
   const { id: jobId, userId } = job;
 
@@ -55,8 +60,12 @@ export function jobMedia(context: MediaContext, job: { id: string; userId: strin
       }
       const name = `${baseName}.${type.ext}`;
       const file = { userId, jobId, name, mimeType: type.mime, size: bytes.length };
-      const id = await storeFile(context, { ...file, purpose: 'output' }, bytes);
-      await keepFile(db, id, addHours(now(), KEEP_HOURS.waitingOutput));
+      const store = () => storeFile(context, { ...file, purpose: 'output' }, bytes);
+      const id = await retryPassingFaults(store);
+      // A job that ended meanwhile has been refunded, so its file must never be on offer.
+      signal.throwIfAborted();
+      const until = addHours(now(), KEEP_HOURS.unfinishedOutput);
+      await retryPassingFaults(() => keepFile(db, id, until));
       return `/media/${jobId}/${name}`;
     },
   };

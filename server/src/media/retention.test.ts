@@ -1,33 +1,21 @@
-import { randomUUID } from 'node:crypto';
 import { rm, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { subMinutes } from 'date-fns/subMinutes';
 import { afterEach, expect, onTestFinished, test } from 'vitest';
 import { jpeg } from '../../../test/support/sample-files.ts';
 import {
+  filesLeftAfter,
   filesOnDisk,
   mediaOfJob,
   onNextStoreCall,
   refuse,
 } from '../../../test/support/stored-files.ts';
 import { serverForFile } from '../../../test/support/test-server.ts';
-import { outputsReceived } from './retention.ts';
 
 const server = serverForFile();
 const photo = await jpeg();
 
-async function filesLeftAfter(duration) {
-  server.clock.advance(duration);
-  await server.sweep('media');
-  return (await filesOnDisk(server)).length;
-}
-
-async function saveOutput(user) {
-  const jobId = randomUUID();
-  await mediaOfJob(server, user, jobId).saveOutput('out', photo);
-  return { receive: () => outputsReceived(server.db, jobId, server.clock.now()) };
-}
-
+const saveOutput = (user) => mediaOfJob(server, user).saveOutput('out', photo);
 const deleteUser = (user) => server.db.deleteFrom('users').where('id', '=', user.id).execute();
 
 async function leaveIncomingFile({ minutesOld }) {
@@ -38,40 +26,20 @@ async function leaveIncomingFile({ minutesOld }) {
   onTestFinished(() => rm(path, { force: true }));
 }
 
-afterEach(() => filesLeftAfter({ days: 31 }));
+afterEach(() => filesLeftAfter(server, { days: 31 }));
 
 test('an upload goes after 24 hours', async () => {
   await (await server.newUser()).upload(photo);
 
-  expect(await filesLeftAfter({ hours: 23, minutes: 59 })).toBe(1);
-  expect(await filesLeftAfter({ minutes: 1 })).toBe(0);
+  expect(await filesLeftAfter(server, { hours: 23, minutes: 59 })).toBe(1);
+  expect(await filesLeftAfter(server, { minutes: 1 })).toBe(0);
 });
 
-test('an output that no phone collects waits 30 days', async () => {
+test('a file that no ended job has claimed goes after an hour', async () => {
   await saveOutput(await server.newUser());
 
-  expect(await filesLeftAfter({ days: 29, hours: 23 })).toBe(1);
-  expect(await filesLeftAfter({ hours: 1 })).toBe(0);
-});
-
-test('an output goes 24 hours after the phone has it', async () => {
-  const output = await saveOutput(await server.newUser());
-  server.clock.advance({ days: 5 });
-
-  await output.receive();
-
-  expect(await filesLeftAfter({ hours: 23 })).toBe(1);
-  expect(await filesLeftAfter({ hours: 1 })).toBe(0);
-});
-
-test('saying again that the phone has an output keeps it no longer', async () => {
-  const output = await saveOutput(await server.newUser());
-  await output.receive();
-  server.clock.advance({ hours: 20 });
-
-  await output.receive();
-
-  expect(await filesLeftAfter({ hours: 4 })).toBe(0);
+  expect(await filesLeftAfter(server, { minutes: 59 })).toBe(1);
+  expect(await filesLeftAfter(server, { minutes: 1 })).toBe(0);
 });
 
 test("a deleted user's files go at the next sweep, and nobody else's", async () => {
@@ -96,7 +64,7 @@ test('a file whose user was deleted and swept while it was being written goes to
 
   await saveOutput(user);
 
-  expect(await filesLeftAfter({})).toBe(0);
+  expect(await filesLeftAfter(server, {})).toBe(0);
 });
 
 test('a file whose process died while writing it goes after an hour', async () => {
@@ -109,25 +77,25 @@ test('a file whose process died while writing it goes after an hour', async () =
   void saveOutput(await server.newUser());
   await died.promise;
 
-  expect(await filesLeftAfter({ minutes: 59 })).toBe(1);
-  expect(await filesLeftAfter({ minutes: 1 })).toBe(0);
+  expect(await filesLeftAfter(server, { minutes: 59 })).toBe(1);
+  expect(await filesLeftAfter(server, { minutes: 1 })).toBe(0);
 });
 
 test('a file that the store took, though it reported a failure, goes after an hour', async () => {
   onNextStoreCall(server, 'write', (write) => write().then(refuse));
 
-  await expect(saveOutput(await server.newUser())).rejects.toThrow('out of order');
+  await expect(saveOutput(await server.newUser())).rejects.toThrow('refused a write');
 
-  expect(await filesLeftAfter({ hours: 1 })).toBe(0);
+  expect(await filesLeftAfter(server, { hours: 1 })).toBe(0);
 });
 
 test('a file that the store would not delete is tried again', async () => {
   await (await server.newUser()).upload(photo);
   onNextStoreCall(server, 'remove', refuse);
 
-  await expect(filesLeftAfter({ hours: 24 })).rejects.toThrow('out of order');
+  await expect(filesLeftAfter(server, { hours: 24 })).rejects.toThrow('out of order');
 
-  expect(await filesLeftAfter({ hours: 1 })).toBe(0);
+  expect(await filesLeftAfter(server, { hours: 1 })).toBe(0);
 });
 
 test('two sweeps at once clear a backlog, rows and all', async () => {

@@ -10,18 +10,13 @@ const DEFAULT_MOTION = 'Bring the scene to life with gentle, natural movement.';
 
 /** What the provider holds is deleted by a sweep, once the job has ended and cannot be resumed. */
 export const animate: ToolFunction<'animate'> = async (input, context) => {
-  const { models, media, operation, progress, signal } = context;
+  const { models, media, operation, progress } = context;
   progress.stage('generating');
-  const operationId = operation.id ?? (await buyVideo(input, context));
-  try {
-    await operation.remember(operationId);
-    const video = requireMedia(await models.video.collect(operationId, context));
-    progress.stage('saving');
-    return { output: await media.saveOutput('out', video.bytes) };
-  } finally {
-    // A canceled job's row may never have got the id, or may be going with its user's data.
-    if (signal.aborted) await models.video.discard(operationId);
-  }
+  const operationId = (await operation.recall()) ?? (await buyVideo(input, context));
+  await operation.remember(operationId);
+  const video = requireMedia(await models.video.collect(operationId, context));
+  progress.stage('saving');
+  return { output: await media.saveOutput('out', video.bytes) };
 };
 
 async function buyVideo({ uploadId, prompt = '' }: AnimateInput, context: ToolContext) {

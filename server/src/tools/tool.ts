@@ -19,8 +19,8 @@ export interface Progress {
 
 /** Work that runs at the provider, and so outlives the process that started it. */
 export interface Operation {
-  /** Set when an earlier attempt at this job started the work. */
-  id: string | undefined;
+  /** The id, if an earlier attempt at this job started the work. */
+  recall: () => Promise<string | undefined>;
   remember: (id: string) => Promise<void>;
 }
 

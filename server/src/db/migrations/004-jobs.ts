@@ -15,7 +15,6 @@ export const jobs = `
     output json,
     cut_off boolean not null default false,
     error_code text,
-    operation_id text,
     cancel_requested boolean not null default false,
     lease_expires_at timestamptz,
     deadline_at timestamptz,
@@ -25,6 +24,12 @@ export const jobs = `
   ) with (fillfactor = 80);
   create index on jobs (user_id);
   create index on jobs (created_at) where finished_at is null;
-  create index on jobs (operation_id) where operation_id is not null;
   create index on jobs (output_expires_at) where output_expires_at is not null;
+
+  create table operations (
+    id text primary key,
+    job_id uuid references jobs on delete set null,
+    discard_after timestamptz not null
+  );
+  create index on operations (job_id);
 `;

@@ -27,8 +27,6 @@ export interface JobsTable {
   output: Json;
   cutOff: Generated<boolean>;
   errorCode: ErrorCode | null;
-  /** The provider's id for work that a later attempt can take up. */
-  operationId: string | null;
   cancelRequested: Generated<boolean>;
   /** Until when a process vouches for the job. Null while it waits in the queue. */
   leaseExpiresAt: Date | null;
@@ -39,6 +37,17 @@ export interface JobsTable {
   outputExpiresAt: Date | null;
 }
 
+/** Work at the provider, which a later attempt can take up. The row stays until it is discarded. */
+interface OperationsTable {
+  /** The provider's id. */
+  id: string;
+  /** Null once the job's user has deleted their data. */
+  jobId: string | null;
+  /** It is not discarded before this, nor before its job has ended. */
+  discardAfter: Date;
+}
+
 export interface JobTables {
   jobs: JobsTable;
+  operations: OperationsTable;
 }

@@ -3,6 +3,7 @@ import type { Generated } from 'kysely';
 export interface FilesTable {
   /** Also the file's key in the media store. */
   id: Generated<string>;
+  /** Null for a file that is nobody's any more, and waits for the sweep. */
   userId: string | null;
   purpose: 'upload' | 'output' | 'report';
   /** An output is downloaded from `/media/<jobId>/<name>`. */
