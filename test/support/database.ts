@@ -6,6 +6,11 @@ import {
   withDatabase,
 } from '../../dev/server/local-database.ts';
 
+/** What a child process needs of our environment to reach PostgreSQL as we do. */
+export const DRIVER_SETTINGS = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => /^(PG|USER$)/.test(name)),
+);
+
 /** An empty database, and the way to remove it. */
 export async function createDatabase() {
   const name = `multitool_test_${randomBytes(6).toString('hex')}`;

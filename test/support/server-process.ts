@@ -1,13 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { onTestFinished } from 'vitest';
+import { DRIVER_SETTINGS } from './database.ts';
 import { createStorage } from './storage.ts';
-
-const DRIVER_SETTINGS = Object.entries(process.env).filter(([name]) => /^(PG|USER$)/.test(name));
 
 /** Runs an entry point as a process of its own, with no settings but these. */
 export function spawnServer(entry, settings) {
-  const env = { ...Object.fromEntries(DRIVER_SETTINGS), ...settings };
+  const env = { ...DRIVER_SETTINGS, ...settings };
   const child = spawn(process.execPath, [entry], { env });
   const exited = once(child, 'close').then(([code]) => code);
   let output = '';

@@ -14,7 +14,7 @@ export async function request(url, method, path, body, headers) {
   };
 }
 
-function send(url, method, path, body, { headers, signal }) {
+export function send(url, method, path, body, { headers, signal }) {
   const isJson = body?.constructor === Object;
   return fetch(url + path, {
     method,

@@ -1,0 +1,22 @@
+import { TOOL_NAMES } from '../support/job-inputs.ts';
+import { dice } from './dice.ts';
+
+// A few users at a time, so that their jobs meet in one wallet and run it dry.
+const JOBS_PER_GROUP = 500;
+const USERS_PER_GROUP = 10;
+
+/** Who sends which job, and how their phone behaves. The seed decides all of it. */
+export function planJob(seed, number) {
+  const chance = dice(seed, 'job', number);
+  const group = Math.floor(number / JOBS_PER_GROUP);
+  const mostlyTheFirst = chance.below(1 + chance.below(USERS_PER_GROUP));
+  return {
+    user: group * USERS_PER_GROUP + mostlyTheFirst,
+    tool: chance.pick(TOOL_NAMES),
+    isRefused: chance.oneIn(60),
+    hangUpAfterMs: chance.oneIn(5) ? chance.pick([1, 5, 20, 100, 400]) : undefined,
+    sendsTwice: chance.oneIn(8),
+    cancelAfterMs: chance.oneIn(14) ? chance.pick([0, 20, 100, 400, 1000]) : undefined,
+    confirms: !chance.oneIn(5),
+  };
+}
