@@ -1,7 +1,9 @@
 import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useAccountUpdates } from '../../account/use-account.ts';
+import { useStoreConnection } from '../../account/use-store-connection.ts';
 import { useJobTracking } from '../../jobs/use-job-tracking.ts';
+import { useCallSettling } from '../../live/use-call-settling.ts';
 import { WithAudioBar } from '../../results/speech/audio-bar.tsx';
 import { useDirection } from '../../ui/direction.ts';
 import { typography, useTheme } from '../../ui/theme.ts';
@@ -22,7 +24,9 @@ const SHEET = {
 
 export function AppStack() {
   useAccountUpdates();
+  useStoreConnection();
   useJobTracking();
+  useCallSettling();
   const { dark, colors } = useTheme();
   const base = dark ? DarkTheme : DefaultTheme;
   const { background, text, line } = colors;
