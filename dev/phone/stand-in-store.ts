@@ -25,6 +25,7 @@ export function standInStore(
   }
 
   return {
+    connect: () => Promise.resolve(),
     prices: () => Promise.resolve(SAMPLE_PRICES),
     async buy(_, product) {
       await tellBilling(

@@ -18,6 +18,7 @@ export function fakeDevice() {
     files,
     secrets: fakeSecrets(),
     store: {
+      connect: jest.fn(),
       prices: jest.fn(async () => SAMPLE_PRICES),
       buy: jest.fn(async () => 'purchased'),
       restore: jest.fn(),

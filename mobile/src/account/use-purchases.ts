@@ -7,6 +7,7 @@ import { useKept } from '../storage/use-kept.ts';
 import { ACCOUNT, isSubscribed, keepAccount, refreshAccount } from './account.ts';
 import { PENDING_PURCHASE } from './pending-purchase.ts';
 import { useConnection } from './use-account.ts';
+import { HAS_BEGUN_PURCHASE } from './use-store-connection.ts';
 
 export function usePrices() {
   const api = useApi();
@@ -43,6 +44,7 @@ export function usePurchase() {
     async mutationFn(product: Product) {
       const before = values.get(ACCOUNT);
       const user = await api.anonUserId();
+      await values.set(HAS_BEGUN_PURCHASE, true);
       const outcome = await store.buy(user, product);
       if (outcome === 'canceled' || outcome === 'declined') return outcome;
       if (outcome === 'owned') await store.restore(user);

@@ -4,15 +4,20 @@ import Purchases, { type PurchasesError, type PurchasesStoreProduct } from 'reac
 import type { PlanPrice, Product, PurchaseOutcome, Store } from './store.ts';
 
 export function revenueCatStore(apiKey: string): Store {
+  let configured = false;
+
   // The SDK is set up only once our backend has issued an id, so that no purchase is anonymous.
-  async function signIn(appUserID: string) {
-    if (!(await Purchases.isConfigured())) Purchases.configure({ apiKey, appUserID });
-    else if ((await Purchases.getAppUserID()) !== appUserID) await Purchases.logIn(appUserID);
+  async function connect(appUserID: string) {
+    if (!configured) Purchases.configure({ apiKey, appUserID });
+    configured = true;
+    if ((await Purchases.getAppUserID()) !== appUserID) await Purchases.logIn(appUserID);
   }
 
   return {
+    connect,
+
     async prices(anonUserId) {
-      await signIn(anonUserId);
+      await connect(anonUserId);
       const products = await storeProducts();
       const plan = (name: PaidPlan) => planPrice(find(products, { plan: name }));
       const pack = (size: PackSize) => find(products, { pack: size }).priceString;
@@ -23,7 +28,7 @@ export function revenueCatStore(apiKey: string): Store {
     },
 
     async buy(anonUserId, product) {
-      await signIn(anonUserId);
+      await connect(anonUserId);
       const wanted = find(await storeProducts(), product);
       const change = 'plan' in product ? await planChange(product.plan) : null;
       try {
@@ -37,7 +42,7 @@ export function revenueCatStore(apiKey: string): Store {
     },
 
     async restore(anonUserId) {
-      await signIn(anonUserId);
+      await connect(anonUserId);
       await Purchases.restorePurchases();
     },
 
@@ -76,7 +81,8 @@ function planPrice({ price, priceString, pricePerMonthString }: PurchasesStorePr
 // The App Store swaps plans within their group. Google Play would sell a second one beside the first.
 async function planChange(plan: PaidPlan) {
   if (Platform.OS !== 'android') return null;
-  const { activeSubscriptions } = await Purchases.getCustomerInfo();
+  // The first plan may belong to an earlier install or another phone. On Android this shows nothing.
+  const { activeSubscriptions } = await Purchases.restorePurchases();
   const oldProductIdentifier = activeSubscriptions
     .map(productIdOf)
     .find((id) => id !== PLAN_PRODUCTS[plan]);
@@ -96,6 +102,7 @@ function outcomeOf({ code }: PurchasesError): PurchaseOutcome | undefined {
       return 'owned';
     case codes.PURCHASE_INVALID_ERROR:
     case codes.PURCHASE_NOT_ALLOWED_ERROR:
+    case codes.INSUFFICIENT_PERMISSIONS_ERROR:
       return 'declined';
     default:
       return undefined;

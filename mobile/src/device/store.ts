@@ -19,6 +19,8 @@ export type PurchaseOutcome = 'purchased' | 'pending' | 'owned' | 'canceled' | '
 
 /** The App Store or Google Play. What it says grants nothing: only the server does. */
 export interface Store {
+  /** Lets the store hand over any purchase that completed while the app was closed. */
+  connect: (anonUserId: string) => Promise<void>;
   prices: (anonUserId: string) => Promise<Prices>;
   buy: (anonUserId: string, product: Product) => Promise<PurchaseOutcome>;
   restore: (anonUserId: string) => Promise<void>;

@@ -65,6 +65,19 @@ describe('the paywall', () => {
     expect(screen.queryByRole('button', { name: /^Subscribe/ })).toBeNull();
   });
 
+  test('the store is connected at the next launch after the app died during a payment', async () => {
+    const app = await atPaywall();
+    app.device.store.buy.mockReturnValue(new Promise(() => undefined));
+    await tap(/^Subscribe/);
+    await waitFor(() => expect(app.device.store.buy).toHaveBeenCalled());
+    await app.kill();
+    app.device.store.connect.mockClear();
+
+    await app.open();
+
+    await waitFor(() => expect(app.device.store.connect).toHaveBeenCalled());
+  });
+
   test('a late purchase is found by polling', async () => {
     const app = await atPaywall();
     await tap(/^Subscribe/);
