@@ -1,5 +1,4 @@
 import { useEffect, useImperativeHandle, useState } from 'react';
-import { Image, StyleSheet } from 'react-native';
 import type { CameraProps } from '../../mobile/src/device/camera.tsx';
 import type { Files } from '../../mobile/src/device/files.ts';
 import type { Photos } from '../../mobile/src/device/photos.ts';
@@ -39,10 +38,17 @@ function chooseFile(): Promise<string | undefined> {
   });
 }
 
+const COVERING = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  objectFit: 'cover',
+} as const;
+
 function Camera({ ref, torch, onReady }: CameraProps) {
   const [uri, setUri] = useState<string>();
   useEffect(() => void photograph(WORKSHEET).then(setUri), []);
   useImperativeHandle(ref, () => ({ capture: () => Promise.resolve(uri) }));
-  const style = [StyleSheet.absoluteFill, { opacity: torch ? 1 : 0.88 }];
-  return uri !== undefined && <Image source={{ uri }} onLoad={onReady} style={style} />;
+  const filter = torch ? 'none' : 'brightness(0.9)';
+  return <img src={uri} onLoad={onReady} style={{ ...COVERING, filter }} />;
 }

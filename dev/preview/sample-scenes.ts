@@ -1,6 +1,6 @@
 export const WORKSHEET = `
   <rect width="300" height="400" fill="#F4EFE4"/>
-  <g font-family="serif" font-size="11" fill="#22222A" transform="rotate(-1 150 200)">
+  <g font-family="serif" font-size="11" fill="#22222A" transform="translate(14) rotate(-1)">
     <text x="62" y="52" font-size="14" font-weight="bold">Sample worksheet</text>
     <text x="62" y="100">1. Differentiate y = x³ − 4x.</text>
     <text x="62" y="204" font-size="14">2. Evaluate</text>

@@ -12,7 +12,7 @@ export function samplePicture({ prompt, aspectRatio, photo }: ImageRequest): Pro
   const hue = crc32(prompt) % 360;
 
   const picture = sharp(photo?.bytes ?? svg(size, LANDSCAPE));
-  const wash = `<rect width="100" height="100" fill="hsl(${hue}, 90%, 55%)" opacity="0.14"/>`;
+  const wash = `<rect width="100" height="100" fill="hsl(${hue}, 90%, 55%)" opacity="0.07"/>`;
   return picture
     .resize(across * unit, down * unit, { fit: 'fill' })
     .modulate({ hue: photo ? 60 + (hue % 240) : 0 })

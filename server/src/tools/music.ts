@@ -1,3 +1,5 @@
+import { AppError } from '../errors.ts';
+import type { MediaPart } from '../models/model-call.ts';
 import { requireMedia } from './replies.ts';
 import type { ToolFunction } from './tool.ts';
 
@@ -5,10 +7,16 @@ const WHOLE_CLIP_SECONDS = 30;
 
 export const music: ToolFunction<'music'> = async ({ prompt, seconds }, context) => {
   context.progress.stage('generating');
-  const { bytes } = requireMedia(await context.models.music.compose(prompt, context));
+  const clip = requireMedia(await context.models.music.compose(prompt, context));
 
   context.progress.stage('saving');
-  const { trimClip } = await import('./trim-clip.ts');
-  const clip = seconds < WHOLE_CLIP_SECONDS ? await trimClip(bytes, seconds) : bytes;
-  return { output: await context.media.saveOutput('out', clip) };
+  const { bytes } = seconds < WHOLE_CLIP_SECONDS ? await firstSeconds(clip, seconds) : clip;
+  return { output: await context.media.saveOutput('out', bytes) };
 };
+
+async function firstSeconds(clip: MediaPart, seconds: number): Promise<MediaPart> {
+  const { soundCutter } = await import('../media/sound-track.ts');
+  const cut = await soundCutter({ ...clip, durationSeconds: WHOLE_CLIP_SECONDS });
+  if (!cut) throw new AppError('failed', "The model's clip cannot be shortened");
+  return cut({ start: 0, end: seconds });
+}

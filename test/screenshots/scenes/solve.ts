@@ -2,6 +2,7 @@ export default async function solve(app) {
   const { t, tap, see, type, control, page, subscribe, openTool, back, shot } = app;
   await subscribe();
   await openTool('solve');
+  await control(t('photo.camera')).click({ trial: true });
   await shot('camera');
   await tap(t('photo.camera'));
   await see(t('solve.cropHint'));

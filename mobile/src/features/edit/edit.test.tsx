@@ -1,5 +1,5 @@
 import { LIMITS } from '@multitool/contract';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { goBack, goTo, tap, type } from '../../../test/app.tsx';
 import {
   adjust,

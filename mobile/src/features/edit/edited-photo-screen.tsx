@@ -1,4 +1,5 @@
 import { cleanText, COSTS } from '@multitool/contract';
+import { Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { SpendButton } from '../../account/spend-button.tsx';
 import { useItemId } from '../../results/item-screen.tsx';
@@ -26,6 +27,7 @@ export function EditedPhotoScreen() {
   if (!edits) return <ToolScreen title={t('tools.edit')} />;
 
   const { latest, paths, photo, version } = edits;
+  const described = latest.result ? version : latest;
   const fellShort = latest.result?.output === null;
   const prompt = typed ?? (fellShort ? latest.input.prompt : '');
 
@@ -56,6 +58,8 @@ export function EditedPhotoScreen() {
         )
       }
     >
+      {/* iOS would take a drag of the slider for a swipe back. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <ScrollColumn key={latest.id}>
         <JobStatus job={latest} credits={COSTS.edit} />
         <BeforeAndAfter before={version?.input.photo.path} after={photo} />
@@ -65,7 +69,7 @@ export function EditedPhotoScreen() {
             <NextToolButton tool="animate" path={version.path} />
           </MediaActions>
         )}
-        {version && <UsedPrompt text={version.input.prompt} />}
+        {described && <UsedPrompt text={described.input.prompt} />}
       </ScrollColumn>
     </ToolScreen>
   );

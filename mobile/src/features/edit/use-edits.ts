@@ -20,7 +20,7 @@ export function useStartEdit(): (itemId: string, input: PhotoInput) => Promise<b
 /** A photo's original, its versions, and the one in view. Undefined until they have been read. */
 export function useEdits(itemId: string) {
   const jobs = useLocalQuery(['edits', itemId], (sql) => jobsOfItem(sql, itemId, ['edit'])) ?? [];
-  const [choice, setChoice] = useState<{ path: string; madeAt: string }>();
+  const [choice, setChoice] = useState<{ path: string; moment: string }>();
   const [first, latest] = [jobs[0], jobs.at(-1)];
   useMarkSeen(latest);
   if (!first || !latest) return undefined;
@@ -29,7 +29,7 @@ export function useEdits(itemId: string) {
   // A choice holds until the next edit starts or ends.
   const moment = `${latest.id}/${versions.length}`;
   const newest = madeFileOf(latest)?.path ?? latest.input.photo.path;
-  const path = choice?.madeAt === moment ? choice.path : newest;
+  const path = choice?.moment === moment ? choice.path : newest;
   return {
     latest,
     paths: [first.input.photo.path, ...versions.map((version) => version.path)],
@@ -37,6 +37,6 @@ export function useEdits(itemId: string) {
     photo: { ...first.input.photo, path },
     /** Undefined while the original is in view. */
     version: versions.find((version) => version.path === path),
-    show: (chosen: string) => setChoice({ path: chosen, madeAt: moment }),
+    show: (chosen: string) => setChoice({ path: chosen, moment }),
   };
 }

@@ -5,13 +5,13 @@ import { GenerateButton } from '../../results/pictures/generate-button.tsx';
 import { JobStatus } from '../../results/pictures/job-status.tsx';
 import { madeFileOf } from '../../results/pictures/made-file.ts';
 import { isPrompt, PromptField } from '../../results/pictures/prompt.tsx';
-import { ToolExamples, ToolIntro } from '../../results/pictures/tool-intro.tsx';
 import { toolRoute } from '../../results/routes.ts';
+import { ToolExamples, ToolIntro } from '../../results/tool-intro.tsx';
 import { ToolScreen } from '../../results/tool-screen.tsx';
 import { draft, useDraft } from '../../storage/drafts.ts';
 import { ScrollColumn } from '../../ui/screen.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
-import { ImageResult, SHAPES } from './image-result.tsx';
+import { ImageInProgress, ImageResult, SHAPES } from './image-result.tsx';
 
 const IMAGE_DRAFT = draft<ImageInput>('image', { prompt: '', aspectRatio: '1:1' });
 
@@ -31,7 +31,8 @@ export function ImageScreen() {
       {/* The key takes each new job back to the top, where its progress is. */}
       <ScrollColumn key={job?.id}>
         {job === null && <ToolIntro tool="image" />}
-        {job && <JobStatus job={job} credits={COSTS.image} />}
+        {job?.result === null && <ImageInProgress job={job} />}
+        {job?.result && <JobStatus job={job} credits={COSTS.image} />}
         {made && <ImageResult made={made} />}
         <PromptField label={t('image.prompt')} value={prompt} onChangeText={setPrompt} />
         <Segmented

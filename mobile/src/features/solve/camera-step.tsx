@@ -1,10 +1,11 @@
+import { useIsFocused } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PermissionNotice, usePermission } from '../../results/permission.tsx';
 import { PickerProblem } from '../../results/pictures/photo-sources.tsx';
-import { ToolIntro } from '../../results/pictures/tool-intro.tsx';
 import type { PhotoPicker } from '../../results/pictures/use-photo-picker.ts';
+import { ToolIntro } from '../../results/tool-intro.tsx';
 import { ToolScreen } from '../../results/tool-screen.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -15,6 +16,7 @@ import { Viewfinder } from './viewfinder.tsx';
 export function CameraStep({ picker }: { picker: PhotoPicker }) {
   const { t } = useTranslation();
   const { status, request } = usePermission('camera');
+  const live = useIsFocused() && status === 'granted';
   const [broken, setBroken] = useState(false);
   useEffect(() => void request(), [request]);
 
@@ -26,9 +28,7 @@ export function CameraStep({ picker }: { picker: PhotoPicker }) {
       >
         <Stage>
           {(size) =>
-            status === 'granted' && (
-              <Viewfinder size={size} picker={picker} onFailure={() => setBroken(true)} />
-            )
+            live && <Viewfinder size={size} picker={picker} onFailure={() => setBroken(true)} />
           }
         </Stage>
       </ToolScreen>

@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { useIsFocused } from 'expo-router';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import Images from 'lucide-react-native/icons/images';
@@ -30,7 +29,6 @@ export function Viewfinder({ size, picker, onFailure }: ViewfinderProps) {
   const { t } = useTranslation();
   const { files, photos } = useDevice();
   const updateDraft = useDraftUpdate(SOLVE_DRAFT);
-  const focused = useIsFocused();
   const camera = useRef<CameraControl>(null);
   const [ready, setReady] = useState(false);
   const [capturing, setCapturing] = useState(false);
@@ -55,14 +53,12 @@ export function Viewfinder({ size, picker, onFailure }: ViewfinderProps) {
 
   return (
     <>
-      {focused && (
-        <photos.Camera
-          ref={camera}
-          torch={torch}
-          onReady={() => setReady(true)}
-          onFailure={onFailure}
-        />
-      )}
+      <photos.Camera
+        ref={camera}
+        torch={torch}
+        onReady={() => setReady(true)}
+        onFailure={onFailure}
+      />
       <View style={[styles.frame, frame]} />
       <View style={styles.hint}>
         <OverlayLabel text={t('solve.aim')} />

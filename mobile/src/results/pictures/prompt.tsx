@@ -1,9 +1,10 @@
 import { LIMITS } from '@multitool/contract';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/card.tsx';
 import { CharacterCounter, isSendable, TextField, typedLength } from '../../ui/text-field.tsx';
 import { TextInput } from '../../ui/text-input.tsx';
-import { ContentText } from '../../ui/text.tsx';
+import { ContentText, Text } from '../../ui/text.tsx';
 import { space } from '../../ui/theme.ts';
 import { CopyButton } from '../action-bar.tsx';
 
@@ -43,22 +44,26 @@ export function FooterField(props: PromptFieldProps) {
   );
 }
 
-/** The words that a result was made from. */
+/** The words that a job was given. */
 export function UsedPrompt({ text }: { text: string }) {
+  const { t } = useTranslation();
   if (text === '') return null;
   return (
-    <Card style={styles.card}>
+    <View style={styles.used}>
       <View style={styles.words}>
+        <Text variant="label" color="muted">
+          {t('media.prompt')}
+        </Text>
         <ContentText selectable>{text}</ContentText>
       </View>
       <CopyButton text={text} />
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   footerCard: { paddingVertical: 0, gap: 0 },
   footerInput: { maxHeight: 96, paddingVertical: 14 },
-  card: { flexDirection: 'row', alignItems: 'flex-start', padding: space.xs, gap: 0 },
-  words: { flex: 1, paddingVertical: 10, paddingStart: space.md },
+  used: { flexDirection: 'row', alignItems: 'flex-start', paddingStart: space.xs },
+  words: { flex: 1 },
 });

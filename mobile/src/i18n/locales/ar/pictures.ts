@@ -26,6 +26,7 @@ export default {
     share: 'مشاركة',
     edit: 'تعديل',
     animate: 'تحريك',
+    prompt: 'ما طلبته',
     savedToGallery: 'تم الحفظ في معرض الصور',
     savedToFolder: 'تم الحفظ في المجلد الذي اخترته',
     galleryDenied: {

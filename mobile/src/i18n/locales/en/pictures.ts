@@ -23,6 +23,7 @@ export default {
     share: 'Share',
     edit: 'Edit',
     animate: 'Animate',
+    prompt: 'What you asked for',
     savedToGallery: 'Saved to your gallery',
     savedToFolder: 'Saved to the folder you chose',
     galleryDenied: {
