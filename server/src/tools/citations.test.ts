@@ -58,8 +58,8 @@ test.each([
 });
 
 test.each([
-  ['a sentence', 'Tea is old.^ It is hot.', 'Tea is old. [1] It is hot.'],
-  ['a paragraph', 'Tea is old.\n\n^## Next', 'Tea is old. [1]\n\n## Next'],
+  ['a sentence', 'Tea is old.^ It is hot.', 'Tea is old.[1] It is hot.'],
+  ['a paragraph', 'Tea is old.\n\n^## Next', 'Tea is old.[1]\n\n## Next'],
   ['code in a sentence', 'Call `brew^()` first', 'Call `brew()` [1] first'],
   ['a formula', String.raw`So \(a =^ b\).`, String.raw`So \(a = b\) [1].`],
   ['a link', 'See [it^](https://example.org).', 'See [it](https://example.org) [1].'],
@@ -76,5 +76,5 @@ test.each(['```\nbrew()^\n```', '```\nbrew()\n```^'])(
 );
 
 test('a sentence that the model and the provider both mark shows each source once', () => {
-  expect(supported('Both are hot [1].^', [tea, coffee], [tea])).toBe('Both are hot. [1][2]');
+  expect(supported('Both are hot [1].^', [tea, coffee], [tea])).toBe('Both are hot.[1][2]');
 });

@@ -18,6 +18,7 @@ const LITERAL = new RegExp(
   'g',
 );
 const WRITTEN_MARK = / ?\[([1-9]\d{0,2}(?:, ?[1-9]\d{0,2})*)\](?:\(https?:[^\s()]*\))?/g;
+const FULL_STOP = /[.。।]/;
 const SAME_SENTENCE_END = /^[ .!?。؟।]{0,2}$/;
 
 /** Gives a source its number in a list, adding it if its address is new. */
@@ -49,7 +50,9 @@ export function withMarks(
   for (const { start, end, sources } of joinNeighbours(text, marks)) {
     const numbers = [...new Set(sources.map((source) => numberIn(citations, source)))];
     marked += text.slice(position, start);
-    if (numbers.length > 0) marked += ` [${numbers.sort((a, b) => a - b).join('][')}]`;
+    // Set apart from a full stop, a mark would seem to open the next sentence.
+    const gap = FULL_STOP.test(marked.slice(-1)) ? '' : ' ';
+    if (numbers.length > 0) marked += `${gap}[${numbers.sort((a, b) => a - b).join('][')}]`;
     position = end;
   }
   return marked + text.slice(position);

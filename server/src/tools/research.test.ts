@@ -49,7 +49,7 @@ describe('Standard', () => {
     const { stages, asked } = await run('standard');
 
     expect(stages()).toEqual(['searching', 'reading', 'writing']);
-    expect(asked.report).toMatchObject([{ findings: ['About tea. [1]'], review: 'They agree.' }]);
+    expect(asked.report).toMatchObject([{ findings: ['About tea.[1]'], review: 'They agree.' }]);
   });
 
   test('an address that the model only names is no source', async () => {
@@ -63,7 +63,7 @@ describe('Standard', () => {
   test('what the writer finds for itself is cited too', async () => {
     const { output } = await run('standard', { report: () => found('milk') });
 
-    expect(output).toMatchObject({ text: 'About milk. [1]', citations: [source('milk')] });
+    expect(output).toMatchObject({ text: 'About milk.[1]', citations: [source('milk')] });
   });
 
   test('a search that retrieves nothing is a failure', async () => {

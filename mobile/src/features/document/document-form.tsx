@@ -9,17 +9,16 @@ import {
 import { useTranslation } from 'react-i18next';
 import { SpendButton } from '../../account/spend-button.tsx';
 import type { JobResult } from '../../jobs/local-job.ts';
-import { JobOutcome } from '../../results/job-outcome.tsx';
+import { ToolExamples } from '../../results/tool-intro.tsx';
 import { ToolScreen } from '../../results/tool-screen.tsx';
 import { DOCUMENT_DRAFT } from '../../results/writing/drafts.ts';
+import { FormHead } from '../../results/writing/form-head.tsx';
 import { NotesField } from '../../results/writing/notes-field.tsx';
 import { Stepper } from '../../results/writing/stepper.tsx';
 import { useDraft } from '../../storage/drafts.ts';
-import { EmptyState, Examples } from '../../ui/empty-state.tsx';
 import { ScrollColumn } from '../../ui/screen.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
 import { isSendable } from '../../ui/text-field.tsx';
-import { TOOL_LOOK } from '../../ui/tool-look.ts';
 
 const LENGTHS = [
   DOCUMENT_WORDS.min,
@@ -44,12 +43,9 @@ interface DocumentFormProps {
 export function DocumentForm({ failed, onWrite }: DocumentFormProps) {
   const { t } = useTranslation();
   const [{ notes, type, words }, update] = useDraft(DOCUMENT_DRAFT);
-  const exampleOf = (option: DocumentType): string => t(`document.examples.${option}`);
-
-  function pick(example: string) {
-    const itsType = DocumentType.options.find((option) => exampleOf(option) === example);
-    update({ notes: example, typed: false, type: itsType ?? type });
-  }
+  // There is one example of each type, in the same order.
+  const pick = (example: string, index: number) =>
+    update({ notes: example, typed: false, type: DocumentType.options[index] ?? type });
 
   return (
     <ToolScreen
@@ -64,15 +60,7 @@ export function DocumentForm({ failed, onWrite }: DocumentFormProps) {
       }
     >
       <ScrollColumn>
-        {failed ? (
-          <JobOutcome result={failed} />
-        ) : (
-          <EmptyState
-            {...TOOL_LOOK.document}
-            title={t('document.intro.title')}
-            detail={t('document.intro.detail')}
-          />
-        )}
+        <FormHead tool="document" text={notes} failed={failed} />
         <NotesField notes={notes} onChange={update} />
         <Segmented
           label={t('document.type')}
@@ -89,7 +77,7 @@ export function DocumentForm({ failed, onWrite }: DocumentFormProps) {
           moreLabel={t('document.longer')}
           onChange={(chosen) => update({ words: chosen })}
         />
-        {notes === '' && <Examples examples={DocumentType.options.map(exampleOf)} onPick={pick} />}
+        {notes === '' && <ToolExamples tool="document" onPick={pick} />}
       </ScrollColumn>
     </ToolScreen>
   );

@@ -18,6 +18,7 @@ import { ReportButton } from '../../results/report-button.tsx';
 import { ReadAloudButton } from '../../results/speech/read-aloud-button.tsx';
 import { EditAndExport } from '../../results/writing/edit-and-export.tsx';
 import { FactsLine } from '../../results/writing/facts-line.tsx';
+import { MakeButton } from '../../results/writing/make-from.tsx';
 import { ResultScreen } from '../../results/writing/result-screen.tsx';
 import { useEditing } from '../../results/writing/use-editing.ts';
 import { JumpToLatest, useFollowEnd } from '../../ui/follow-end.tsx';
@@ -44,7 +45,7 @@ export function DocumentView({ job, onRetry, onStartNew }: DocumentViewProps) {
 
   const facts = [
     t(`document.types.${job.input.type}`),
-    t('document.words', { count: wordCount(text) }),
+    t('document.words', { count: result ? wordCount(text) : job.input.words }),
     ...(result && result.status !== 'succeeded' ? [t('document.incomplete')] : []),
   ];
   const footer = result ? (
@@ -85,6 +86,7 @@ export function DocumentView({ job, onRetry, onStartNew }: DocumentViewProps) {
               <ReportButton job={job} />
               <Charge result={result} />
             </ActionBar>
+            <MakeButton tool="slides" text={text} />
           </>
         )}
       </ScrollColumn>

@@ -30,7 +30,10 @@ export function SectionsEditor({ sections, onChange }: SectionsEditorProps) {
                 label={t('document.heading', { position })}
                 value={section.heading}
                 onChangeText={(heading) => change({ heading })}
-                style={[styles.field, section.level === 1 ? typography.title : typography.heading]}
+                style={[
+                  styles.heading,
+                  section.level === 1 ? typography.title : typography.heading,
+                ]}
               />
             )}
             <TextInput
@@ -40,7 +43,7 @@ export function SectionsEditor({ sections, onChange }: SectionsEditorProps) {
               placeholder={t('document.addText')}
               value={section.body}
               onChangeText={(body) => change({ body })}
-              style={[styles.field, typography.body]}
+              style={styles.body}
             />
           </Fragment>
         );
@@ -51,5 +54,6 @@ export function SectionsEditor({ sections, onChange }: SectionsEditorProps) {
 
 const styles = StyleSheet.create({
   paper: { gap: 0, marginHorizontal: -space.md, padding: space.md },
-  field: { minHeight: TOUCH_TARGET, paddingTop: space.sm },
+  heading: { minHeight: TOUCH_TARGET, paddingTop: space.lg },
+  body: { ...typography.body, minHeight: TOUCH_TARGET, paddingTop: space.xs },
 });

@@ -36,6 +36,14 @@ export function ReportView({ id, onStartNew }: { id: string; onStartNew?: () => 
   const { text, citations, searchSuggestions } = report;
   const sources = { heading: t('research.sources'), citations };
   const open = ({ index }: Citation) => router.push(`/browser?id=${id}&source=${index}`);
+  // At both ends, since a report is many screens long.
+  const exportButton = (
+    <IconButton
+      icon={Share}
+      label={t('export.title')}
+      onPress={() => offerExport(articleOffer({ title: item.title, text, sources }))}
+    />
+  );
 
   return (
     <ResultScreen {...frame} footer={<MakeFrom text={notes} />}>
@@ -47,17 +55,15 @@ export function ReportView({ id, onStartNew }: { id: string; onStartNew?: () => 
             t('common.credits', { count: job.result.costCredits }),
           ]}
           onStartNew={onStartNew}
-        />
+        >
+          {exportButton}
+        </FactsLine>
         <Markdown text={text} citations={citations} onCitationPress={open} />
         <JobOutcome result={job.result} />
         <ActionBar>
           <CopyButton text={withSourceList(report)} />
           <ReadAloudButton itemId={id} text={text} />
-          <IconButton
-            icon={Share}
-            label={t('export.title')}
-            onPress={() => offerExport(articleOffer({ title: item.title, text, sources }))}
-          />
+          {exportButton}
           <ReportButton job={job} />
         </ActionBar>
         <Sources citations={citations} onOpen={open} />

@@ -2,18 +2,16 @@ import { cleanText, COSTS, LIMITS, ResearchDepth, type ResearchInput } from '@mu
 import { useTranslation } from 'react-i18next';
 import { SpendButton } from '../../account/spend-button.tsx';
 import type { JobResult } from '../../jobs/local-job.ts';
-import { JobOutcome } from '../../results/job-outcome.tsx';
+import { ToolExamples } from '../../results/tool-intro.tsx';
 import { ToolScreen } from '../../results/tool-screen.tsx';
+import { FormHead } from '../../results/writing/form-head.tsx';
 import { draft, useDraft } from '../../storage/drafts.ts';
-import { EmptyState, Examples } from '../../ui/empty-state.tsx';
 import { ScrollColumn } from '../../ui/screen.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
 import { isSendable, TextField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
-import { TOOL_LOOK } from '../../ui/tool-look.ts';
 
 const RESEARCH_DRAFT = draft<ResearchInput>('research', { topic: '', depth: 'standard' });
-const EXAMPLES = ['first', 'second', 'third'] as const;
 
 interface ResearchFormProps {
   failed: JobResult | null;
@@ -37,15 +35,7 @@ export function ResearchForm({ failed, onStart }: ResearchFormProps) {
       }
     >
       <ScrollColumn>
-        {failed ? (
-          <JobOutcome result={failed} />
-        ) : (
-          <EmptyState
-            {...TOOL_LOOK.research}
-            title={t('research.intro.title')}
-            detail={t('research.intro.detail')}
-          />
-        )}
+        <FormHead tool="research" text={topic} failed={failed} />
         <TextField
           label={t('research.topic')}
           value={topic}
@@ -63,10 +53,7 @@ export function ResearchForm({ failed, onStart }: ResearchFormProps) {
           {t(`research.depths.${depth}`)}
         </Text>
         {topic === '' && (
-          <Examples
-            examples={EXAMPLES.map((example) => t(`research.examples.${example}`))}
-            onPick={(example) => update({ topic: example })}
-          />
+          <ToolExamples tool="research" onPick={(example) => update({ topic: example })} />
         )}
       </ScrollColumn>
     </ToolScreen>

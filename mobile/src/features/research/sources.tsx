@@ -38,7 +38,9 @@ function SourceRow({ citation, onOpen }: { citation: Citation; onOpen: OnOpen })
       style={styles.row}
     >
       {/* In the digits of its mark in the text, whatever the app's are. */}
-      <Badge hue="accent" label={String(index)} />
+      <View style={styles.number}>
+        <Badge hue="accent" label={String(index)} />
+      </View>
       <View style={styles.words}>
         <ContentText numberOfLines={2}>{title}</ContentText>
         {site !== title && (
@@ -61,5 +63,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  number: { minWidth: space.xxl },
   words: { flex: 1 },
 });

@@ -28,11 +28,12 @@ interface OutlineEditorProps {
   /** The job that made this outline, or a deck of it that failed. */
   job: LocalJob<'slides'> | null;
   outline: OutlineSlide[];
-  onChange: (outline: OutlineSlide[] | null) => void;
+  onChange: (outline: OutlineSlide[]) => void;
+  onDiscard: () => void;
   onStart: (input: SlidesInput) => unknown;
 }
 
-export function OutlineEditor({ job, outline, onChange, onStart }: OutlineEditorProps) {
+export function OutlineEditor({ job, outline, onChange, onDiscard, onStart }: OutlineEditorProps) {
   const { t } = useTranslation();
   const { dialogs } = useDevice();
   const [{ notes, tone }] = useDraft(SLIDES_DRAFT);
@@ -52,7 +53,7 @@ export function OutlineEditor({ job, outline, onChange, onStart }: OutlineEditor
       confirmLabel: t('slides.discard.action'),
       cancelLabel: t('common.cancel'),
     });
-    if (agreed) onChange(null);
+    if (agreed) onDiscard();
   }
 
   const footer = (

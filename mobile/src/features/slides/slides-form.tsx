@@ -10,25 +10,23 @@ import {
 import { useTranslation } from 'react-i18next';
 import { SpendButton } from '../../account/spend-button.tsx';
 import type { JobResult } from '../../jobs/local-job.ts';
-import { JobOutcome } from '../../results/job-outcome.tsx';
+import { ToolExamples } from '../../results/tool-intro.tsx';
 import { ToolScreen } from '../../results/tool-screen.tsx';
 import { SLIDES_DRAFT } from '../../results/writing/drafts.ts';
+import { FormHead } from '../../results/writing/form-head.tsx';
 import { NotesField } from '../../results/writing/notes-field.tsx';
 import { Stepper } from '../../results/writing/stepper.tsx';
 import { useDraft } from '../../storage/drafts.ts';
 import { Button } from '../../ui/button.tsx';
-import { EmptyState, Examples } from '../../ui/empty-state.tsx';
 import { ScrollColumn } from '../../ui/screen.tsx';
 import { isSendable } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
-import { TOOL_LOOK } from '../../ui/tool-look.ts';
 import { BLANK_SLIDE } from './outline.ts';
 import { ToneChoice } from './tone-choice.tsx';
 
 const { min, max } = SLIDE_COUNT;
 const COUNTS = Array.from({ length: max - min + 1 }, (_, index) => min + index);
 const BLANK_OUTLINE = Array.from({ length: min }, () => BLANK_SLIDE);
-const EXAMPLES = ['first', 'second', 'third'] as const;
 
 interface SlidesFormProps {
   failed: JobResult | null;
@@ -58,25 +56,17 @@ export function SlidesForm({ failed, onStart, onOutline }: SlidesFormProps) {
   return (
     <ToolScreen title={t('tools.slides')} footer={footer}>
       <ScrollColumn>
-        {failed ? (
-          <JobOutcome result={failed}>
-            {/* Someone who has used up the day's outlines can still buy a deck. */}
-            {failed.failure?.code === 'daily_limit' && (
-              <Button
-                small
-                disabled={!sendable}
-                label={t('slides.ownOutline')}
-                onPress={() => onOutline(BLANK_OUTLINE)}
-              />
-            )}
-          </JobOutcome>
-        ) : (
-          <EmptyState
-            {...TOOL_LOOK.slides}
-            title={t('slides.intro.title')}
-            detail={t('slides.intro.detail')}
-          />
-        )}
+        <FormHead tool="slides" text={notes} failed={failed}>
+          {/* Someone who has used up the day's outlines can still buy a deck. */}
+          {failed?.failure?.code === 'daily_limit' && (
+            <Button
+              small
+              disabled={!sendable}
+              label={t('slides.ownOutline')}
+              onPress={() => onOutline(BLANK_OUTLINE)}
+            />
+          )}
+        </FormHead>
         <NotesField notes={notes} onChange={update} />
         <Stepper
           options={COUNTS}
@@ -88,8 +78,8 @@ export function SlidesForm({ failed, onStart, onOutline }: SlidesFormProps) {
         />
         <ToneChoice tone={tone} onChange={(chosen) => update({ tone: chosen })} />
         {notes === '' && (
-          <Examples
-            examples={EXAMPLES.map((example) => t(`slides.examples.${example}`))}
+          <ToolExamples
+            tool="slides"
             onPick={(example) => update({ notes: example, typed: false })}
           />
         )}

@@ -25,9 +25,22 @@ export function SlidesScreen() {
   if (job?.result?.output && job.input.step === 'deck') {
     return <DeckView id={job.itemId} onStartNew={startNew} />;
   }
-  if (outline)
-    return <OutlineEditor job={job} outline={outline} onChange={setOutline} onStart={start} />;
-  const failed = job?.result?.output === null && job.input.step === 'outline' ? job.result : null;
+  if (outline) {
+    const discard = () => {
+      setOutline(null);
+      startNew();
+    };
+    return (
+      <OutlineEditor
+        job={job}
+        outline={outline}
+        onChange={setOutline}
+        onDiscard={discard}
+        onStart={start}
+      />
+    );
+  }
+  const failed = job?.result?.output === null ? job.result : null;
   return <SlidesForm failed={failed} onStart={start} onOutline={setOutline} />;
 }
 

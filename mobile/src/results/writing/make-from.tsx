@@ -9,54 +9,45 @@ import { ButtonRow } from './button-row.tsx';
 import { DOCUMENT_DRAFT, OUTLINE_DRAFT, SLIDES_DRAFT, type Notes } from './drafts.ts';
 import { formRoute } from './use-current-job.ts';
 
-/** "Make document" and "Make slides", which open their tool with a text as its notes. */
+const TARGETS = {
+  document: { draft: DOCUMENT_DRAFT, label: 'writing.makeDocument' },
+  slides: { draft: SLIDES_DRAFT, label: 'writing.makeSlides' },
+} as const;
+
 export function MakeFrom({ text }: { text: string }) {
+  return (
+    <ButtonRow>
+      <MakeButton tool="document" text={text} />
+      <MakeButton tool="slides" text={text} />
+    </ButtonRow>
+  );
+}
+
+/** Opens a tool with a text as its notes. It asks first if the user has work of their own there. */
+export function MakeButton({ tool, text }: { tool: keyof typeof TARGETS; text: string }) {
   const { t } = useTranslation();
   const { dialogs } = useDevice();
   const { values } = useStorage();
-  const updateDocument = useDraftUpdate(DOCUMENT_DRAFT);
-  const updateSlides = useDraftUpdate(SLIDES_DRAFT);
+  const { draft, label } = TARGETS[tool];
+  const updateNotes = useDraftUpdate<Notes>(draft);
   const updateOutline = useDraftUpdate(OUTLINE_DRAFT);
 
-  const wouldLose = ({ notes, typed }: Notes) => typed && notes.trim() !== '' && notes !== text;
-  const mayReplace = (tool: 'document' | 'slides') =>
-    dialogs.confirm({
+  async function open() {
+    const { notes, typed } = values.get<Notes>(draft);
+    const hasNotes = typed && notes.trim() !== '' && notes !== text;
+    const hasOutline = tool === 'slides' && values.get(OUTLINE_DRAFT).outline !== null;
+    const question = {
       title: t('writing.replace.title'),
       message: t(`writing.replace.${tool}`),
       confirmLabel: t('writing.replace.action'),
       cancelLabel: t('common.cancel'),
-    });
+    };
+    if ((hasNotes || hasOutline) && !(await dialogs.confirm(question))) return;
 
-  async function makeDocument() {
-    if (wouldLose(values.get(DOCUMENT_DRAFT)) && !(await mayReplace('document'))) return;
-    updateDocument({ notes: text, typed: false });
-    router.push(formRoute('document'));
+    updateNotes({ notes: text, typed: false });
+    if (hasOutline) updateOutline({ outline: null });
+    router.push(formRoute(tool));
   }
 
-  async function makeSlides() {
-    const hasWork = wouldLose(values.get(SLIDES_DRAFT)) || values.get(OUTLINE_DRAFT).outline;
-    if (hasWork && !(await mayReplace('slides'))) return;
-    updateSlides({ notes: text, typed: false });
-    updateOutline({ outline: null });
-    router.push(formRoute('slides'));
-  }
-
-  return (
-    <ButtonRow>
-      <Button
-        small
-        kind="soft"
-        icon={TOOL_LOOK.document.icon}
-        label={t('writing.makeDocument')}
-        onPress={makeDocument}
-      />
-      <Button
-        small
-        kind="soft"
-        icon={TOOL_LOOK.slides.icon}
-        label={t('writing.makeSlides')}
-        onPress={makeSlides}
-      />
-    </ButtonRow>
-  );
+  return <Button small kind="soft" icon={TOOL_LOOK[tool].icon} label={t(label)} onPress={open} />;
 }

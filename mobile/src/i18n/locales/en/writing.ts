@@ -53,9 +53,9 @@ export default {
       detail: 'An essay, report or letter to edit and export.',
     },
     examples: {
-      essay: 'An essay on whether city centres should ban cars',
-      report: 'A report on moving our team to remote work',
-      letter: 'A letter asking my landlord to fix the heating',
+      first: 'An essay on whether city centres should ban cars',
+      second: 'A report on moving our team to remote work',
+      third: 'A letter asking my landlord to fix the heating',
     },
     type: 'Type',
     types: { essay: 'Essay', report: 'Report', letter: 'Letter' },

@@ -1,0 +1,173 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { Linking } from 'react-native';
+import { goBack, goTo, subscriber, tap, type } from '../../../test/app.tsx';
+import { reopenOffline, sharedMarkdown } from '../../../test/writing.ts';
+
+const TEA = { index: 1, title: 'All about tea', url: 'https://example.org/tea' };
+const COFFEE = { index: 2, title: 'coffee.example', url: 'https://redirect.example/a1' };
+const REPORT = {
+  text: '# Hot drinks\n\nTea [1], coffee [2], cocoa [9]',
+  citations: [TEA, COFFEE],
+  searchSuggestions: ['<a href="https://search.example/?q=tea">tea</a>'],
+};
+
+async function researching(depth = 'Standard', price = '6 credits') {
+  const app = await subscriber();
+  await app.open('/research');
+  await type('Topic or question', 'Which drink?');
+  await tap(depth, 'radio');
+  await tap(`Start research · ${price}`);
+  return { app, job: await app.nextJob() };
+}
+
+async function withReport() {
+  const { app, job } = await researching();
+  job.succeed(REPORT);
+  await screen.findByText('Standard · 2 sources · 6 credits');
+  return app;
+}
+
+async function browsing() {
+  const { device } = await withReport();
+  await tap('1', 'link');
+  await waitFor(() => expect(device.web.browser()).toBeDefined());
+  return device.web;
+}
+
+describe('researching', () => {
+  test('Deep is sent at its own price', async () => {
+    const { job } = await researching('Deep', '12 credits');
+
+    expect(job.input).toEqual({ topic: 'Which drink?', depth: 'deep' });
+  });
+
+  test('the stage that is running is shown', async () => {
+    const { job } = await researching();
+
+    job.stage('reading');
+
+    expect(await screen.findByText('Reading')).toBeOnTheScreen();
+  });
+
+  test('a failure shows its refund, and keeps the topic', async () => {
+    const { job } = await researching();
+
+    job.fail();
+
+    expect(await screen.findByText('6 credits refunded')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Which drink?')).toBeOnTheScreen();
+  });
+});
+
+describe('the in-app browser', () => {
+  test('tapping citation [1] opens its source in the in-app browser', async () => {
+    const web = await browsing();
+
+    expect(web.browser().url).toBe(TEA.url);
+  });
+
+  test('the address follows a redirect', async () => {
+    const web = await browsing();
+
+    await act(() => web.browser().onChange({ url: 'https://tea.example/green', loading: false }));
+
+    expect(screen.getByText('https://tea.example/green')).toBeOnTheScreen();
+  });
+
+  test('the user can step back from a page that they went on to', async () => {
+    const web = await browsing();
+    await act(() => web.browser().onChange({ url: 'https://tea.example/green', canGoBack: true }));
+
+    await tap('Previous page');
+
+    expect(web.goBack).toHaveBeenCalled();
+  });
+
+  test('a page that failed can be loaded again', async () => {
+    const web = await browsing();
+    await act(() => web.browser().onFail());
+
+    await tap('Retry');
+
+    expect(web.browser().url).toBe(TEA.url);
+  });
+});
+
+describe('a report', () => {
+  test('a source behind a redirect is named by its own site', async () => {
+    await withReport();
+
+    expect(screen.getByRole('link', { name: /^Source 2/ })).toHaveTextContent('2coffee.example');
+  });
+
+  test('its search suggestions are shown as the provider drew them', async () => {
+    const { device } = await withReport();
+
+    await waitFor(() => expect(device.web.pages()[0].html).toContain(REPORT.searchSuggestions[0]));
+  });
+
+  test('a search suggestion leads straight to its results', async () => {
+    const { device } = await withReport();
+
+    await waitFor(() => device.web.pages()[0].onLinkPress('https://search.example/?q=tea'));
+
+    expect(Linking.openURL).toHaveBeenCalledWith('https://search.example/?q=tea');
+  });
+
+  test('Copy takes the sources along', async () => {
+    await withReport();
+
+    await tap('Copy');
+
+    expect(setStringAsync.mock.lastCall[0]).toContain(`[1] All about tea: ${TEA.url}`);
+  });
+
+  test('from History it is exported offline, with its sources', async () => {
+    const app = await withReport();
+    await reopenOffline(app, /Hot drinks/);
+
+    await fireEvent.press((await screen.findAllByRole('button', { name: 'Export' }))[0]);
+
+    expect(await sharedMarkdown(app)).toContain(`1. [All about tea](${TEA.url})`);
+  });
+});
+
+describe('making more of it', () => {
+  test.each([
+    ['Make document', /Write · 6 credits/],
+    ['Make slides', /The deck costs 8 credits/],
+  ])('%s opens with the notes filled in and the price shown', async (action, price) => {
+    await withReport();
+
+    await tap(action);
+
+    expect(await screen.findByDisplayValue('Hot drinks\nTea, coffee, cocoa')).toBeOnTheScreen();
+    expect(screen.getByText(price)).toBeOnTheScreen();
+  });
+
+  test('notes that were typed there stay unless the user gives them up', async () => {
+    const app = await withReport();
+    await goTo('/document');
+    await type('Topic or notes', 'My own notes');
+    await goBack();
+    app.device.dialogs.confirm.mockResolvedValue(false);
+
+    await tap('Make document');
+    await goTo('/document');
+
+    expect(await screen.findByDisplayValue('My own notes')).toBeOnTheScreen();
+  });
+
+  test('the form opens even while an earlier document is being written', async () => {
+    const app = await withReport();
+    await tap('Make document');
+    await tap('Write · 6 credits');
+    await app.nextJob();
+    await goBack();
+
+    await tap('Make document');
+
+    expect(await screen.findByLabelText('Topic or notes')).toBeOnTheScreen();
+  });
+});
