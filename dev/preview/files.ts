@@ -65,3 +65,12 @@ export function saveToDownloads(fileUri: string): void {
   link.download = decodeURI(fileUri.slice(fileUri.lastIndexOf('/') + 1));
   link.click();
 }
+
+/** The browser's stand-in for the phone's pickers. */
+export function chooseFile(accept = ''): Promise<File | undefined> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file', accept });
+    input.oncancel = input.onchange = () => resolve(input.files?.[0]);
+    input.click();
+  });
+}

@@ -3,7 +3,7 @@ import type { CameraProps } from '../../mobile/src/device/camera.tsx';
 import type { Files } from '../../mobile/src/device/files.ts';
 import type { Photos } from '../../mobile/src/device/photos.ts';
 import { redrawPhoto } from '../../mobile/src/device/redraw-photo.ts';
-import { saveToDownloads } from './files.ts';
+import { chooseFile, saveToDownloads } from './files.ts';
 import { photograph, PRODUCT, WORKSHEET } from './sample-scenes.ts';
 
 /** The gallery is the browser's file chooser, and the cameras look at drawings. */
@@ -15,7 +15,7 @@ export function previewPhotos(files: Files): Photos {
 
   return {
     async pick(source, path) {
-      const uri = await (source === 'camera' ? photograph(PRODUCT) : chooseFile());
+      const uri = await (source === 'camera' ? photograph(PRODUCT) : choosePhoto());
       if (uri !== undefined) await files.moveIn(uri, path);
       return uri !== undefined;
     },
@@ -26,16 +26,9 @@ export function previewPhotos(files: Files): Photos {
   };
 }
 
-function chooseFile(): Promise<string | undefined> {
-  return new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), {
-      type: 'file',
-      accept: 'image/*',
-    });
-    input.oncancel = input.onchange = () =>
-      resolve(input.files?.[0] && URL.createObjectURL(input.files[0]));
-    input.click();
-  });
+async function choosePhoto(): Promise<string | undefined> {
+  const file = await chooseFile('image/*');
+  return file && URL.createObjectURL(file);
 }
 
 const COVERING = {

@@ -1,7 +1,11 @@
 import { directionOf, type Direction } from '@multitool/contract';
 import { createContext, use } from 'react';
+import type { ViewStyle } from 'react-native';
 
 export const DirectionContext = createContext<Direction>('ltr');
+
+/** For what runs from left to right in every language, such as a photo or a time line. */
+export const UNMIRRORED: ViewStyle = { direction: 'ltr' };
 
 /** The interface's direction. */
 export function useDirection(): Direction {

@@ -9,6 +9,7 @@ import { ActionBar, CopyButton } from '../../results/action-bar.tsx';
 import { Charge, JobOutcome } from '../../results/job-outcome.tsx';
 import { StageLine } from '../../results/job-progress.tsx';
 import { Markdown } from '../../results/markdown/markdown.tsx';
+import { RetakeButton } from '../../results/pictures/retake-button.tsx';
 import { ReportButton } from '../../results/report-button.tsx';
 import { ReadAloudButton } from '../../results/speech/read-aloud-button.tsx';
 import { MakeFrom } from '../../results/writing/make-from.tsx';
@@ -46,7 +47,11 @@ export function TurnView({ conversation, turn, ask, onEdit }: TurnViewProps) {
       {result?.output ? <Markdown text={result.output} /> : null}
       {result && (
         <JobOutcome result={result}>
-          <SpendButton {...askAgain} small label={t('common.retry')} />
+          {result.failure?.code === 'unreadable' ? (
+            <RetakeButton />
+          ) : (
+            <SpendButton {...askAgain} small label={t('common.retry')} />
+          )}
         </JobOutcome>
       )}
       {result?.output ? (

@@ -94,6 +94,17 @@ describe('solving', () => {
     expect(device.files.paths()).toEqual([expect.stringMatching(/^items\//)]);
   });
 
+  test('an unreadable photo is refunded, and Retake leads back to the camera', async () => {
+    const app = await inTool('/solve');
+    await tap('Take a photo');
+    (await solve(app)).fail('unreadable');
+    await screen.findByText('2 credits refunded');
+
+    await tap('Retake');
+
+    expect(await screen.findByText('Fit the question in the frame')).toBeOnTheScreen();
+  });
+
   test('the photo and its crop outlast the paywall and a relaunch', async () => {
     const app = await newUser();
     await app.open('/solve');

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import type { Size } from '../../device/redraw-photo.ts';
 import { OVERLAY } from '../../results/pictures/overlay.tsx';
+import { UNMIRRORED } from '../../ui/direction.ts';
 
 /** A white outline, with everything around it in shade. */
 export const FRAME_STYLE: ViewStyle = {
@@ -15,7 +16,10 @@ export function Stage({ children }: { children: (size: Size) => ReactNode }) {
   const { width } = useWindowDimensions();
   const [size, setSize] = useState<Size>({ width, height: width });
   return (
-    <View onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} style={styles.stage}>
+    <View
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      style={[styles.stage, UNMIRRORED]}
+    >
       {children(size)}
     </View>
   );
@@ -24,8 +28,6 @@ export function Stage({ children }: { children: (size: Size) => ReactNode }) {
 const styles = StyleSheet.create({
   stage: {
     flex: 1,
-    // A photo's left is its left in every language.
-    direction: 'ltr',
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
