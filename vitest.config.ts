@@ -23,6 +23,15 @@ export default defineConfig({
       { test: { ...timeouts, testTimeout: 120_000, name: 's3', include: ['test/s3/*.test.ts'] } },
       {
         test: {
+          name: 'build',
+          include: ['test/build/*.test.ts'],
+          testTimeout: 300_000,
+          // Metro, from a cold cache on two cores.
+          hookTimeout: 1_800_000,
+        },
+      },
+      {
+        test: {
           name: 'e2e',
           include: ['test/e2e/**/*.test.ts'],
           globalSetup: 'test/e2e/setup.ts',
