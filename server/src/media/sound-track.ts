@@ -1,7 +1,9 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   BufferSource,
   BufferTarget,
-  Conversion,
+  EncodedAudioPacketSource,
+  EncodedPacketSink,
   FlacOutputFormat,
   Input,
   Logging,
@@ -12,6 +14,7 @@ import {
   Output,
   WavOutputFormat,
   type AudioCodec,
+  type InputAudioTrack,
 } from 'mediabunny';
 import type { Recording } from './job-media.ts';
 import { CONTAINERS } from './recordings.ts';
@@ -21,6 +24,14 @@ export interface Span {
   start: number;
   end: number;
 }
+
+/** A span as a file of its own. It begins with a whole packet, so a little before it was asked to. */
+export interface Cut extends Recording {
+  startsAt: number;
+}
+
+/** Copying is all in memory, and would otherwise hold up every stream and call in the process. */
+const PACKETS_PER_TURN = 100;
 
 function containerFor(codec: AudioCodec) {
   switch (codec) {
@@ -48,23 +59,30 @@ export async function soundCutter(recording: Recording) {
   const input = new Input({ source: new BufferSource(recording.bytes), formats: CONTAINERS });
   const track = await input.getPrimaryAudioTrack();
   const codec = await track?.getCodec();
-  if (!track || !codec) return null;
-  const zero = Math.max(0, await track.getFirstTimestamp());
+  return track && codec ? (span: Span) => copySpan(track, codec, span) : null;
+}
 
-  return async ({ start, end }: Span): Promise<Recording> => {
-    const { format, mimeType } = containerFor(codec);
-    const target = new BufferTarget();
-    const conversion = await Conversion.init({
-      input,
-      output: new Output({ format, target }),
-      video: { discard: true },
-      audio: ({ id }) => ({ discard: id !== track.id }),
-      trim: { start: zero + start, end: zero + end },
-      copy: { mode: 'forced', shiftTolerance: Infinity },
-      tags: {},
-    });
-    await conversion.execute();
-    const bytes = Buffer.from(target.buffer ?? new ArrayBuffer());
-    return { mimeType, bytes, durationSeconds: end - start };
-  };
+async function copySpan(track: InputAudioTrack, codec: AudioCodec, span: Span): Promise<Cut> {
+  const { format, mimeType } = containerFor(codec);
+  const output = new Output({ format, target: new BufferTarget() });
+  const copy = new EncodedAudioPacketSource(codec);
+  output.addAudioTrack(copy);
+  await output.start();
+
+  const packets = new EncodedPacketSink(track);
+  const decoderConfig = (await track.getDecoderConfig()) ?? undefined;
+  const zero = Math.max(0, await track.getFirstTimestamp());
+  const first = (await packets.getPacket(zero + span.start)) ?? undefined;
+  const shift = first?.timestamp ?? zero;
+  let copied = 0;
+  for await (const packet of packets.packets(first)) {
+    if (packet.timestamp >= zero + span.end) break;
+    await copy.add(packet.clone({ timestamp: packet.timestamp - shift }), { decoderConfig });
+    if (++copied % PACKETS_PER_TURN === 0) await nextTurn();
+  }
+  await output.finalize();
+
+  const bytes = Buffer.from(output.target.buffer ?? new ArrayBuffer());
+  const startsAt = Math.max(0, shift - zero);
+  return { mimeType, bytes, startsAt, durationSeconds: span.end - startsAt };
 }

@@ -30,14 +30,15 @@ async function wordsIn(recording: Recording, span: Span, context: ToolContext): 
   const { soundCutter } = await import('../media/sound-track.ts');
   const cut = await soundCutter(recording);
   const whole = { heard: { start: 0, end: recording.durationSeconds }, kept: span };
+  const uncut = { ...recording, mimeType: 'video/3gpp', startsAt: 0 };
   const pieces = cut ? piecesOf(span, recording.durationSeconds) : [whole];
 
   const transcribed = fewAtATime(pieces, context.signal, async (piece, signal) => {
-    const sound = cut ? await cut(piece.heard) : { ...recording, mimeType: 'video/3gpp' };
+    const sound = cut ? await cut(piece.heard) : uncut;
     const reply = await models.transcription.transcribe(sound, { signal, reportUsage });
     throwIfRefused(reply);
     if (reply.finish === 'length') throw brokenOff();
-    return { ...piece, words: reply.words };
+    return { kept: piece.kept, startsAt: sound.startsAt, words: reply.words };
   });
 
   let words: Word[] = [];

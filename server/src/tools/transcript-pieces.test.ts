@@ -11,7 +11,7 @@ function joined(...heard) {
     const words = heard[index].map(({ text, start, speaker }) =>
       word(text, start - piece.heard.start, speaker),
     );
-    return joinPiece(before, { ...piece, words });
+    return joinPiece(before, { ...piece, startsAt: piece.heard.start, words });
   }, []);
 }
 
@@ -59,5 +59,7 @@ test('words in the margins of the paid minutes are left out', () => {
   const [piece] = piecesOf({ start: 60, end: 120 }, 300);
   const words = [word('early', 1), word('paid', 30), word('late', 64)];
 
-  expect(joinPiece([], { ...piece, words }).map(({ text }) => text)).toEqual(['paid']);
+  expect(
+    joinPiece([], { ...piece, startsAt: piece.heard.start, words }).map(({ text }) => text),
+  ).toEqual(['paid']);
 });

@@ -2,7 +2,7 @@ import type { Span } from '../media/sound-track.ts';
 import type { Word } from '../models/speech-models.ts';
 
 /** One request's share of a recording. The model hears more of it than is kept. */
-export interface Piece {
+interface Piece {
   heard: Span;
   kept: Span;
 }
@@ -32,12 +32,15 @@ export function piecesOf(span: Span, durationSeconds: number): Piece[] {
 const middleOf = ({ start, end }: Word) => (start + end) / 2;
 
 /** Adds a piece's words to those before it, each once, timed and numbered as they are. */
-export function joinPiece(before: Word[], piece: Piece & { words: Word[] }): Word[] {
-  const { heard, kept } = piece;
+export function joinPiece(
+  before: Word[],
+  piece: { kept: Span; startsAt: number; words: Word[] },
+): Word[] {
+  const { startsAt, kept } = piece;
   const words = piece.words.map((word) => ({
     ...word,
-    start: heard.start + word.start,
-    end: heard.start + word.end,
+    start: startsAt + word.start,
+    end: startsAt + word.end,
   }));
   const lastEnd = before.at(-1)?.end ?? -Infinity;
   const isKept = (middle: number) => middle > lastEnd && middle >= kept.start && middle < kept.end;

@@ -10,12 +10,13 @@ export default async function speech(app) {
   await page.context().setOffline(false);
   await shot('dictation-kept');
   await tap(`${t('dictation.insert')} ·`);
+  await app.control(t('common.cancel')).waitFor();
   await shot('dictation-working');
 
   await tap(`${t('chat.send')} ·`);
   await tap(`${t('tools.tts')} ·`);
+  await app.control(t('reading.stop')).waitFor();
   await page.getByText(t('reading.preparing')).waitFor({ state: 'hidden' });
-  await page.waitForTimeout(1500);
   await shot('reading');
   await back();
   await shot('reading-elsewhere');

@@ -19,7 +19,7 @@ export default async function transcribe(app) {
   await shot('recording-elsewhere');
   await tap(t('recording.running'));
   await tap(t('recording.finish'));
-  await see(t('transcript.ready.title'));
+  await see(t('transcript.saved.title'));
   await shot('ready');
 
   await back();

@@ -121,7 +121,7 @@ export function createPlayer(driver: AudioDriver, files: Files, claim: Claim) {
       const before = getState();
       if (before.track?.id !== id) return;
       setState({ track: { ...before.track, ...changes } });
-      if (isWaiting(before)) startPart();
+      if (isWaiting(before) || isWaiting(getState())) startPart();
     },
   };
 }

@@ -29,7 +29,9 @@ export function createRecorder(driver: AudioDriver, claim: Claim) {
     store.setState({ ...take, ...microphone.status() }, true);
     await ended;
     clearInterval(timer);
+    const seconds = store.getState()?.seconds ?? null;
     store.setState(null, true);
+    return seconds;
   }
 
   async function stop() {
@@ -47,7 +49,7 @@ export function createRecorder(driver: AudioDriver, claim: Claim) {
     captureFolder: driver.captureFolder,
     stop,
 
-    /** Null if the microphone is in use. `ended` settles whatever ends the take. */
+    /** Null if the microphone is in use. `ended` gives the take's length, whatever ends it. */
     async start({ id, use }: Omit<Take, 'path'>, maxMinutes: number) {
       const release = await claim(use, () => void stop());
       if (!release) return null;

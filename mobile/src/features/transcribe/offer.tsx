@@ -7,7 +7,9 @@ import { useFormat } from '../../i18n/format.ts';
 import { useStartJob } from '../../jobs/use-start-job.ts';
 import { itemRoute } from '../../results/routes.ts';
 import { Button } from '../../ui/button.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { TOOL_LOOK } from '../../ui/tool-look.ts';
 import type { RecordingItem } from './new-recording.ts';
 import type { Offer } from './use-offer.ts';
 
@@ -34,14 +36,17 @@ export function OfferNotice({ offer: { fromMinute, minutes, uncovered } }: { off
       </Notice>
     );
   }
+  if (fromMinute === 0) {
+    return (
+      <EmptyState
+        {...TOOL_LOOK.transcribe}
+        title={t('transcript.saved.title')}
+        detail={t('transcript.saved.detail')}
+      />
+    );
+  }
   const time = format.duration(fromMinute * 60);
-  return (
-    <Notice
-      tone="info"
-      title={fromMinute > 0 ? t('transcript.endsAt', { time }) : t('transcript.ready.title')}
-      detail={t('transcript.ready.detail')}
-    />
-  );
+  return <Notice tone="info" title={t('transcript.endsAt', { time })} />;
 }
 
 interface OfferButtonProps {

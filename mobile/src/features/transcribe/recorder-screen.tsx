@@ -1,11 +1,9 @@
-import { LIMITS } from '@multitool/contract';
 import Check from 'lucide-react-native/icons/check';
 import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/device.ts';
-import { useFormat } from '../../i18n/format.ts';
 import { ItemScreen } from '../../results/item-screen.tsx';
 import { LevelMeter } from '../../results/speech/level-meter.tsx';
 import { TakeTime } from '../../results/speech/take-time.tsx';
@@ -24,7 +22,6 @@ import { Waiting } from './waiting.tsx';
 /** An item that has no sound yet. */
 export function RecorderScreen({ item }: { item: RecordingItem }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { recorder } = useDevice().audio;
   const isRecording = useRecordingId() === item.id;
   const isSaving = useKept(UNSAVED_TAKES)[0].some(({ id }) => id === item.id);
@@ -72,7 +69,7 @@ export function RecorderScreen({ item }: { item: RecordingItem }) {
           </View>
         </View>
         <Text variant="caption" color="muted" centered>
-          {t('recording.hint', { limit: format.duration(LIMITS.recordingMinutes * 60) })}
+          {t('recording.hint')}
         </Text>
       </ScrollColumn>
     </ItemScreen>

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import type { Segment } from '@multitool/contract';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BalanceChip } from '../../account/balance-chip.tsx';
 import { ConnectionBanner } from '../../account/connection-banner.tsx';
@@ -35,6 +36,12 @@ export function TranscriptScreen({ item, sound: { path, seconds }, jobs }: Trans
   const offer = useOffer(seconds, jobs);
   const isWhole = seconds !== null && offer === null;
   const isRetry = Boolean(latest?.result?.failure);
+  const list = useRef<FlashListRef<Segment>>(null);
+
+  function showLineAt(position: number) {
+    const index = lines.findLastIndex(({ start }) => start <= position);
+    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.3 });
+  }
 
   const header = (
     <View style={styles.header}>
@@ -62,9 +69,10 @@ export function TranscriptScreen({ item, sound: { path, seconds }, jobs }: Trans
     <ItemScreen item={item} footer={footer}>
       {!isWhole && <ConnectionBanner />}
       <View style={styles.player}>
-        <AudioPlayer path={path} title={title} seconds={seconds ?? undefined} />
+        <AudioPlayer path={path} title={title} seconds={seconds ?? undefined} onSeek={showLineAt} />
       </View>
       <FlashList
+        ref={list}
         data={lines}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={{ disabled: true }}

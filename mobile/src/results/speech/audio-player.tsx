@@ -1,9 +1,9 @@
-import { useFocusEffect } from 'expo-router';
+import { Stack, useFocusEffect } from 'expo-router';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { useDevice } from '../../device/device.ts';
 import { Card } from '../../ui/card.tsx';
 import { space } from '../../ui/theme.ts';
@@ -11,18 +11,25 @@ import { RoundButton } from './round-button.tsx';
 import { SeekBar } from './seek-bar.tsx';
 import { usePlay, usePlayback } from './use-audio.ts';
 
+/** Time runs from left to right in every language. */
+export const UNMIRRORED: ViewStyle = { direction: 'ltr' };
+
 interface AudioPlayerProps {
   path: string;
   /** For the lock screen. */
   title: string;
   /** The length to show until the file has been opened. */
   seconds?: number;
+  onSeek?: (seconds: number) => void;
 }
+
+// iOS would take a drag of the seek bar for a swipe back.
+const EDGE_SWIPE_ONLY = <Stack.Screen options={{ fullScreenGestureEnabled: false }} />;
 
 export const fileTrack = (path: string, title: string) => ({ id: path, title, paths: [path] });
 
 /** Plays one file, for as long as its screen is in front. */
-export function AudioPlayer({ path, title, seconds = 0 }: AudioPlayerProps) {
+export function AudioPlayer({ path, title, seconds = 0, onSeek }: AudioPlayerProps) {
   const { t } = useTranslation();
   const { player } = useDevice().audio;
   const play = usePlay();
@@ -36,8 +43,15 @@ export function AudioPlayer({ path, title, seconds = 0 }: AudioPlayerProps) {
     if (await play(fileTrack(path, title), playback ? undefined : startAt)) setStartAt(0);
   }
 
+  function seek(position: number) {
+    if (playback) player.seek(position);
+    else setStartAt(position);
+    onSeek?.(position);
+  }
+
   return (
-    <Card style={styles.card}>
+    <Card style={[UNMIRRORED, styles.card]}>
+      {EDGE_SWIPE_ONLY}
       {playback?.playing ? (
         <RoundButton icon={Pause} label={t('audio.pause')} onPress={() => player.pause(path)} />
       ) : (
@@ -46,7 +60,7 @@ export function AudioPlayer({ path, title, seconds = 0 }: AudioPlayerProps) {
       <SeekBar
         position={playback?.position ?? startAt}
         duration={playback?.duration || seconds}
-        onSeek={playback ? player.seek : setStartAt}
+        onSeek={seek}
       />
     </Card>
   );
@@ -54,8 +68,6 @@ export function AudioPlayer({ path, title, seconds = 0 }: AudioPlayerProps) {
 
 const styles = StyleSheet.create({
   card: {
-    // Time runs from left to right in every language.
-    direction: 'ltr',
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: space.md,

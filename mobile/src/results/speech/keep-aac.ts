@@ -37,7 +37,11 @@ async function toM4a(aac: Uint8Array) {
   const input = new Input({ source: new BufferSource(aac), formats: [ADTS] });
   const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
   const conversion = await Conversion.init({ input, output, copy: { mode: 'forced' } });
-  await conversion.execute();
+  // A minute of sound at a time, so that the screen answers while an hour is converted.
+  for (let until = 60; conversion.state !== 'done'; until += 60) {
+    await conversion.execute({ until });
+    await new Promise((resume) => setTimeout(resume, 0));
+  }
   if (!output.target.buffer) throw new Error('The recording could not be converted');
   return { bytes: new Uint8Array(output.target.buffer), seconds: await input.computeDuration() };
 }

@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useDevice } from '../../device/device.ts';
 import { useTheme } from '../../ui/theme.ts';
+import { UNMIRRORED } from './audio-player.tsx';
 
 const BAR_WIDTH = 3;
 
@@ -27,7 +28,7 @@ export function LevelMeter({ bars, height }: { bars: number; height: number }) {
   }, [recorder, levels, bars, still]);
 
   return (
-    <View aria-hidden style={styles.meter}>
+    <View aria-hidden style={[UNMIRRORED, styles.meter]}>
       {Array.from({ length: bars }, (_, index) => (
         <Bar key={index} index={index} levels={levels} height={height} />
       ))}
@@ -45,6 +46,6 @@ function Bar(props: { index: number; levels: SharedValue<number[]>; height: numb
 }
 
 const styles = StyleSheet.create({
-  meter: { direction: 'ltr', flexDirection: 'row', justifyContent: 'space-between' },
+  meter: { flexDirection: 'row', justifyContent: 'space-between' },
   bar: { width: BAR_WIDTH, borderRadius: BAR_WIDTH },
 });

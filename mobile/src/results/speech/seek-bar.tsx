@@ -1,13 +1,17 @@
-import Slider from '@react-native-community/slider';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useFormat } from '../../i18n/format.ts';
 import { Text } from '../../ui/text.tsx';
-import { space, TOUCH_TARGET, useTheme } from '../../ui/theme.ts';
+import { radius, space, TOUCH_TARGET, useTheme } from '../../ui/theme.ts';
+import { adjustable } from '../pictures/adjustable.ts';
 
 const STEPS = 20;
 const SHORTEST_STEP_SECONDS = 5;
+const THUMB = 14;
 
 interface SeekBarProps {
   position: number;
@@ -15,52 +19,61 @@ interface SeekBarProps {
   onSeek: (seconds: number) => void;
 }
 
+/** Not the platform's slider, which Android mirrors in Arabic whatever it is told. */
 export function SeekBar({ position, duration, onSeek }: SeekBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
-  // While a finger holds the thumb, the playing sound must not move it.
-  const [drag, setDrag] = useState<{ from: number; to: number } | null>(null);
+  const [width, setWidth] = useState(1);
+  const [heldAt, setHeldAt] = useState<number | null>(null);
+  const played = duration > 0 ? Math.min(1, position / duration) : 0;
+  const share = useSharedValue(played);
+  const filled = useAnimatedStyle(() => ({ width: share.get() * width }));
+
+  useEffect(() => {
+    if (heldAt === null) share.set(played);
+  }, [share, heldAt, played]);
+
+  function hold({ x }: { x: number }) {
+    'worklet';
+    share.set(clamp(x / width, 0, 1));
+    scheduleOnRN(setHeldAt, Math.floor(share.get() * duration));
+  }
+
+  function letGo() {
+    onSeek(share.get() * duration);
+    setHeldAt(null);
+  }
+
+  function step(steps: number) {
+    const seconds = steps * Math.max(SHORTEST_STEP_SECONDS, duration / STEPS);
+    onSeek(clamp(position + seconds, 0, duration));
+  }
+
+  const drag = usePanGesture({
+    minDistance: 0,
+    onBegin: hold,
+    onUpdate: hold,
+    onFinalize: () => scheduleOnRN(letGo),
+  });
   const times = {
-    position: format.duration(drag?.to ?? position),
+    position: format.duration(heldAt ?? position),
     duration: format.duration(Math.round(duration)),
   };
 
-  function step(direction: 1 | -1) {
-    const target = position + direction * Math.max(SHORTEST_STEP_SECONDS, duration / STEPS);
-    onSeek(Math.min(duration, Math.max(0, target)));
-  }
-
   return (
     <View
-      accessible
-      role="slider"
-      aria-label={t('audio.position')}
+      {...adjustable(t('audio.position'), played, step)}
       aria-valuetext={t('audio.positionOf', times)}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        step(nativeEvent.actionName === 'increment' ? 1 : -1)
-      }
       style={styles.bar}
     >
-      <View aria-hidden>
-        <Slider
-          disabled={duration === 0}
-          value={drag?.from ?? position}
-          maximumValue={duration || 1}
-          tapToSeek
-          onSlidingStart={(to) => setDrag({ from: position, to })}
-          onValueChange={(to) => setDrag((held) => held && { ...held, to })}
-          onSlidingComplete={(seconds) => {
-            onSeek(seconds);
-            setDrag(null);
-          }}
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.line}
-          thumbTintColor={colors.accent}
-          style={styles.slider}
-        />
-      </View>
+      <GestureDetector gesture={drag}>
+        <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.target}>
+          <View style={[styles.line, styles.whole, { backgroundColor: colors.line }]} />
+          <Animated.View style={[styles.line, { backgroundColor: colors.accent }, filled]} />
+          <View style={[styles.thumb, { backgroundColor: colors.accent }]} />
+        </View>
+      </GestureDetector>
       <View style={styles.times}>
         {Object.entries(times).map(([name, time]) => (
           <Text key={name} variant="caption" color="muted" style={styles.time}>
@@ -73,8 +86,11 @@ export function SeekBar({ position, duration, onSeek }: SeekBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flex: 1 },
-  slider: { height: TOUCH_TARGET },
+  bar: { flex: 1, marginHorizontal: space.xs },
+  target: { flexDirection: 'row', alignItems: 'center', height: TOUCH_TARGET },
+  line: { height: 4, borderRadius: radius.pill },
+  whole: { position: 'absolute', width: '100%' },
+  thumb: { width: THUMB, height: THUMB, marginHorizontal: -THUMB / 2, borderRadius: radius.pill },
   times: {
     flexDirection: 'row',
     justifyContent: 'space-between',

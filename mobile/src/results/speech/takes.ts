@@ -27,7 +27,10 @@ export async function startTake(
   if (!started) return null;
   const { take, ended } = started;
   const listed = storage.values.set(UNSAVED_TAKES, [...storage.values.get(UNSAVED_TAKES), take]);
-  return { saved: Promise.allSettled([listed, ended]).then(() => saveTake(device, storage, take)) };
+  const saved = Promise.allSettled([listed]).then(async () =>
+    saveTake(device, storage, { ...take, seconds: await ended }),
+  );
+  return { saved };
 }
 
 /** At launch: saves what was being recorded when the app died. */
@@ -39,15 +42,22 @@ export async function recoverTakes(device: Device, storage: Storage): Promise<vo
     if (!takes.some((take) => take.path === path)) storage.files.remove(path);
   }
   for (const take of takes) {
-    if (take.id !== recorder.getState()?.id) await saveTake(device, storage, take);
+    if (take.id !== recorder.getState()?.id)
+      await saveTake(device, storage, { ...take, seconds: null });
   }
 }
 
-async function saveTake(device: Device, storage: Storage, { id, use, path }: Take): Promise<void> {
+async function saveTake(
+  device: Device,
+  storage: Storage,
+  { id, use, path, seconds }: Take & Sound,
+): Promise<void> {
   const { values, files } = storage;
   if (use === 'dictation') {
     const sound = await keepAac(device, path, `${DICTATION.key}/${id}`);
-    await values.set(DICTATION, { said: sound && { ...sound, id } });
+    await values.set(DICTATION, {
+      said: sound && { id, path: sound.path, seconds: sound.seconds ?? seconds },
+    });
   } else {
     const sound = await keepAac(device, path, itemFolder(id));
     const isWanted = sound !== null && (await setItemSound(storage, id, sound));
