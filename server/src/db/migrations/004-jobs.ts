@@ -1,4 +1,5 @@
 // No index holds a column that a running job rewrites each second, so those writes stay cheap.
+// Unfinished jobs are indexed by id, as the planner picks that small index to update one of them.
 // Content is json, not jsonb, which refuses NUL and half of a surrogate pair.
 export const jobs = `
   create table jobs (
@@ -23,7 +24,7 @@ export const jobs = `
     output_expires_at timestamptz
   ) with (fillfactor = 80);
   create index on jobs (user_id);
-  create index on jobs (created_at) where finished_at is null;
+  create index on jobs (id) where finished_at is null;
   create index on jobs (output_expires_at) where output_expires_at is not null;
 
   create table operations (
