@@ -4,6 +4,25 @@ import { AppError } from '../errors.ts';
 import { settleAllowance } from './allowance.ts';
 import type { Wallet, WalletRow } from './wallet.ts';
 
+const WALLET_COLUMNS = [
+  'wallets.id',
+  'plan',
+  'status',
+  'periodStart',
+  'periodEnd',
+  'willRenew',
+  'sandbox',
+  'allowanceId',
+  'grantedFor',
+  'allowanceRemaining',
+  'allowanceWithheld',
+  'packRemaining',
+  'packDebt',
+  'tallies',
+  'suspendedAt',
+  'updatedAt',
+] as const;
+
 /** A user's wallet, settled, and locked until the transaction ends. Lock it before any job row. */
 export async function lockWallet(trx: Trx, userId: string, now: Date): Promise<Wallet> {
   const query = walletOf(trx, userId).forUpdate();
@@ -71,7 +90,7 @@ export function savingWallet(wallet: Wallet): RawBuilder<unknown> {
 
 export function selectWallets(db: Database) {
   const version = sql<string>`wallets.xmin`.as('version');
-  return db.selectFrom('wallets').selectAll('wallets').select(version);
+  return db.selectFrom('wallets').select(WALLET_COLUMNS).select(version);
 }
 
 export function settled(row: WalletRow, now: Date): Wallet {

@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
 import pg from 'pg';
+import { preparingPool } from './prepared.ts';
 import type { BillingTables } from './tables/billing.ts';
 import type { CreditTables } from './tables/credits.ts';
 import type { IdentityTables } from './tables/identity.ts';
@@ -29,7 +30,7 @@ export function openDatabase(url: string, poolSize = 10): Database {
   pool.on('connect', (client) => client.on('error', () => undefined));
 
   return new Kysely<Schema>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: preparingPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -3,6 +3,7 @@ import type { InstallRequest, Registration } from '@multitool/contract';
 import { selectWallets } from '../credits/wallet-store.ts';
 import type { WalletRow } from '../credits/wallet.ts';
 import type { Database } from '../db/database.ts';
+import { PREPARED } from '../db/prepared.ts';
 
 export interface User {
   id: string;
@@ -39,6 +40,7 @@ export async function findUserByToken(db: Database, token: string): Promise<User
     .innerJoin('users', 'users.walletId', 'wallets.id')
     .select(['users.id as userId', 'locale'])
     .where('tokenHash', '=', hash('sha256', token))
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   return row && { id: row.userId, locale: row.locale, wallet: row };
 }

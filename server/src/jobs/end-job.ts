@@ -3,11 +3,19 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { refund } from '../credits/spending.ts';
 import { lockWallet, saveWallet } from '../credits/wallet-store.ts';
 import type { Database, Trx } from '../db/database.ts';
+import { PREPARED } from '../db/prepared.ts';
 import { filesNamedIn, settleOutputs } from '../media/retention.ts';
 import type { Usage } from '../models/model-call.ts';
 import type { Services } from '../services.ts';
 import { countRefund } from './job-limits.ts';
-import { requireJob, toJson, updateUnfinished, type JobKey, type JobRow } from './job-rows.ts';
+import {
+  JOB_COLUMNS,
+  requireJob,
+  toJson,
+  updateUnfinished,
+  type JobKey,
+  type JobRow,
+} from './job-rows.ts';
 
 const UNCOLLECTED_OUTPUT_MS = 30 * millisecondsInDay;
 
@@ -52,7 +60,8 @@ function markEnded(db: Database, job: JobKey, outcome: Outcome, now: Date) {
       finishedAt: now,
       outputExpiresAt: new Date(now.getTime() + UNCOLLECTED_OUTPUT_MS),
     })
-    .returningAll()
+    .returning([...JOB_COLUMNS, 'reservation'])
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
 }
 

@@ -1,4 +1,5 @@
 import type { Stage } from '@multitool/contract';
+import { PREPARED } from '../db/prepared.ts';
 import type { Services } from '../services.ts';
 import { toJson, updateUnfinished } from './job-rows.ts';
 
@@ -20,6 +21,7 @@ export async function renewLease(
   const row = await updateUnfinished(db, jobId)
     .set({ stage, output: toJson(output), leaseExpiresAt: leaseFrom(now()) })
     .returning('cancelRequested')
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   if (!row) return 'ended';
   return row.cancelRequested ? 'cancel_requested' : 'held';

@@ -3,12 +3,14 @@ import { spend } from '../credits/spending.ts';
 import { lockWallet, savingWallet, settled } from '../credits/wallet-store.ts';
 import type { Wallet, WalletRow } from '../credits/wallet.ts';
 import type { Database } from '../db/database.ts';
+import { PREPARED } from '../db/prepared.ts';
 import type { Services } from '../services.ts';
 import { admitJob, countSandboxSpend } from './job-limits.ts';
-import { noSuchJob, toJson, type JobRow } from './job-rows.ts';
+import { JOB_COLUMNS, noSuchJob, toJson, type JobRow } from './job-rows.ts';
 import { leaseFrom } from './lease.ts';
 
 const UNIQUE_VIOLATION = '23505';
+const RETURNED = sql.join(JOB_COLUMNS.map((column) => sql.ref(column)));
 
 interface NewJob extends Pick<JobRow, 'id' | 'userId' | 'tool' | 'language' | 'costCredits'> {
   /** A running job is leased to the caller, who must renew the lease or end the job. */
@@ -62,7 +64,7 @@ async function chargeAndStore(db: Database, wallet: Wallet, job: NewJob) {
       ${job.id}, ${job.userId}, ${job.tool}, ${job.status}, ${job.language}, ${toJson(job.input)},
       ${job.costCredits}, ${reservation}, ${leaseExpiresAt}, ${job.deadlineAt}, ${wallet.now}
     from saved
-    returning *`;
+    returning ${RETURNED} ${PREPARED}`;
   try {
     return (await statement.execute(db)).rows[0];
   } catch (error) {
