@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { buildServer, type HttpOptions } from './build-server.ts';
 import type { Settings } from './config.ts';
+import { openDatabase } from './db/database.ts';
 import { StartupError } from './errors.ts';
 import type { App } from './http/app.ts';
 import { createRunner, type Runner } from './jobs/runner.ts';
@@ -31,9 +32,11 @@ export async function startServer(
     .catch((error: unknown) => {
       throw new StartupError(`${(error as Error).message}. Check HOST and PORT.`);
     });
-  const stopWorker = await startWorker(services, runner, settings.JOB_CONCURRENCY);
+  // On connections of their own, queued jobs and refunds do not wait behind a rush of requests.
+  const background = { ...services, db: openDatabase(settings.DATABASE_URL, 2) };
+  const stopWorker = await startWorker(background, runner, settings.JOB_CONCURRENCY);
   const sweeping = new AbortController();
-  const sweepsEnded = runSweeps(services, sweeps, sweeping.signal);
+  const sweepsEnded = runSweeps(background, sweeps, sweeping.signal);
 
   return {
     port: (app.server.address() as AddressInfo).port,
@@ -42,6 +45,7 @@ export async function startServer(
       sweeping.abort();
       await stopWorker();
       await Promise.all([drain(app, runner, settings.DRAIN_SECONDS * 1000), sweepsEnded]);
+      await background.db.destroy();
       await services.close();
     },
   };

@@ -8,6 +8,7 @@ import type { App } from './app.ts';
 import { errorHandler } from './error-handler.ts';
 import { parseJsonBodies } from './json-body.ts';
 import { parseInput } from './parse-input.ts';
+import { limitPipelining } from './pipelining.ts';
 
 const JobParams = z.object({ jobId: z.guid().optional().catch(undefined) });
 
@@ -40,6 +41,7 @@ export function createApp(
     throw new AppError('not_found', 'No such route');
   });
   parseJsonBodies(app);
+  limitPipelining(app);
   monitoring.watchRequests(app);
   app.addHook('onResponse', (request, reply, done) => {
     logRequest(request, reply);

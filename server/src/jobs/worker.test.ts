@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { heldTool } from '../../../test/support/held-tool.ts';
-import { serverForTest } from '../../../test/support/test-server.ts';
+import { instanceBeside, serverForTest } from '../../../test/support/test-server.ts';
 
 const research = (topic) => ({ topic, depth: 'standard' });
 
@@ -95,4 +95,16 @@ test('a job that is taken up again goes ahead of those that wait', async () => {
   call.finish({});
 
   expect((await tool.nextCall()).input.topic).toBe('currents');
+});
+
+test('a queued job starts while requests hold all their connections', async () => {
+  const { server, user, tool } = await busyWorker();
+  const crowded = await instanceBeside(server, { env: { DATABASE_POOL_SIZE: '1' } });
+
+  const call = await crowded.db.connection().execute(async () => {
+    await user.putJob('research', research('waves'));
+    return tool.nextCall();
+  });
+
+  expect(call.input.topic).toBe('waves');
 });
