@@ -1,12 +1,18 @@
 import { MEGABYTE, type MediaPath } from '@multitool/contract';
+import type { Files } from '../device/files.ts';
 import type { TrackerServices } from './attempt.ts';
 import { GivingUp, outputFile, type LocalJob } from './local-job.ts';
 
 // Phones refuse writes a little before the last byte is used.
 const RESERVED_BYTES = 50 * MEGABYTE;
 
-export class NoSpace extends Error {
+class NoSpace extends Error {
   override readonly name = 'NoSpace';
+}
+
+/** Whether a full disk is to blame for an error, which the database can also have thrown. */
+export function isForLackOfSpace(error: unknown, files: Files): boolean {
+  return error instanceof NoSpace || files.freeBytes() < MEGABYTE;
 }
 
 /** Brings one of a job's files to the phone, unless it is there, and returns its path. */

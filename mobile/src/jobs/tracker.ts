@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { copyToFolder, itemFolder } from '../storage/folders.ts';
 import { requiredContext } from '../ui/required-context.ts';
 import { pause, type TrackerServices } from './attempt.ts';
-import { NoSpace } from './download-output.ts';
+import { isForLackOfSpace } from './download-output.ts';
 import { finishJob } from './finish-job.ts';
 import { HANDLERS } from './handlers.ts';
 import { getJob, insertJob, pendingJobs, requestCancel } from './job-rows.ts';
@@ -57,7 +57,9 @@ export function createJobTracker(services: TrackerServices) {
   }
 
   function holdUp(id: string, error: unknown) {
-    progress.update(id, { waitingFor: error instanceof NoSpace ? 'space' : 'connection' });
+    progress.update(id, {
+      waitingFor: isForLackOfSpace(error, storage.files) ? 'space' : 'connection',
+    });
     refreshAccount();
   }
 
