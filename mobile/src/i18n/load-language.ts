@@ -12,6 +12,12 @@ const LOADERS: Partial<Record<Language, Loader>> & { en: Loader } = {
       import('date-fns/locale/en-US').then(({ enUS }) => enUS),
       import('@formatjs/intl-pluralrules/locale-data/en.js'),
     ]),
+  de: () =>
+    Promise.all([
+      import('./locales/de.ts'),
+      import('date-fns/locale/de').then(({ de }) => de),
+      import('@formatjs/intl-pluralrules/locale-data/de.js'),
+    ]),
   ar: () =>
     Promise.all([
       import('./locales/ar.ts'),
