@@ -9,7 +9,8 @@ test('Turkish and Japanese are interpreted across a dropped connection, as one c
   await app.openTool('interpret');
   await app.tap('You speak');
   await app.tap('Turkish', 'radio');
-  await app.tap('Turkish and Japanese');
+  await app.tap('They speak');
+  await app.tap('Japanese', 'radio');
   await app.tap('Start · 1 credit a minute');
   await app.see('頭痛の薬は置いていますか？');
 

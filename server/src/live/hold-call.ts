@@ -2,14 +2,13 @@ import { addAbortListener } from 'node:events';
 import { callEndOf, type CallSetup, type EndReason } from '@multitool/contract';
 import pLimit from 'p-limit';
 import { retryPassingFaults } from '../db/passing-faults.ts';
-import { AppError } from '../errors.ts';
 import { endJob } from '../jobs/end-job.ts';
 import { RENEW_EVERY_MS } from '../jobs/lease.ts';
 import type { Usage } from '../models/model-call.ts';
 import type { Services } from '../services.ts';
 import { saveCall, type HeldCall } from './call-row.ts';
 import { createMeter } from './meter.ts';
-import { outcomeOf } from './outcome.ts';
+import { addUsage, outcomeOf, reasonOf } from './outcome.ts';
 import { CLOSE_CODE, type PhoneLine } from './phone-line.ts';
 import { relay } from './relay.ts';
 import { createTranscript } from './transcript.ts';
@@ -26,12 +25,12 @@ interface Caller {
  * so that the phone can come back, and so that its absence is not refunded as our failure.
  */
 export async function holdCall(services: Services, call: HeldCall, caller: Caller): Promise<void> {
-  const { log, monitoring, models } = services;
+  const { log, models } = services;
   const { setup, phone, leaving } = caller;
   const { id: jobId, language } = call.job;
   const { promise: stopped, resolve: stop } = Promise.withResolvers<EndReason | 'handed_over'>();
   const model = new AbortController();
-  const usage: Usage = { model: '', inputTokens: 0, outputTokens: 0 };
+  let usage: Usage[] = [];
   const meter = createMeter(services, call);
   const inOrder = pLimit(1);
 
@@ -63,29 +62,20 @@ export async function holdCall(services: Services, call: HeldCall, caller: Calle
   }
 
   function onFailure(error: unknown) {
-    if (model.signal.aborted) return;
-    log.warn({ jobId, err: error }, 'call stopped');
-    if (!(error instanceof AppError)) monitoring.captureError(error, { jobId });
-    stop(error instanceof AppError ? error.code : 'failed');
-  }
-
-  function reportUsage(turn: Usage) {
-    usage.model = turn.model;
-    usage.inputTokens += turn.inputTokens;
-    usage.outputTokens += turn.outputTokens;
+    if (!model.signal.aborted) stop(reasonOf(services, jobId, error));
   }
 
   const ticker = setInterval(tick, RENEW_EVERY_MS);
   addAbortListener(leaving, () => stop('handed_over'));
-  const { signal } = model;
   void relay(models.live, {
-    ...caller,
+    setup,
+    phone,
     language,
     meter,
     transcript,
-    signal,
-    reportUsage,
     onFailure,
+    signal: model.signal,
+    reportUsage: (turn) => (usage = addUsage(usage, turn)),
   })
     .then((reason) => reason && stop(reason), onFailure)
     .finally(() => model.abort());
@@ -96,12 +86,12 @@ export async function holdCall(services: Services, call: HeldCall, caller: Calle
   transcript.finishTurn();
   const lease = await retryPassingFaults(() => inOrder(save));
   if (reason === 'handed_over' || lease === 'lost') {
-    log.info({ jobId, usage: [usage] }, 'call handed over');
+    log.info({ jobId, usage }, 'call handed over');
     phone.close(CLOSE_CODE.reconnect);
     return;
   }
 
   const outcome = outcomeOf(reason, savedTurns);
-  const ended = await retryPassingFaults(() => endJob(services, call.job, outcome, [usage]));
+  const ended = await retryPassingFaults(() => endJob(services, call.job, outcome, usage));
   phone.end(callEndOf(ended));
 }

@@ -1,4 +1,5 @@
 import { PassThrough } from 'node:stream';
+import type { WebSocket } from '@fastify/websocket';
 import {
   CALL,
   MEGABYTE,
@@ -6,7 +7,6 @@ import {
   type CallEnd,
   type ServerMessage,
 } from '@multitool/contract';
-import type { WebSocket } from 'ws';
 import { AppError } from '../errors.ts';
 import { parseInput } from '../http/parse-input.ts';
 import { realTimeCheck } from './real-time.ts';

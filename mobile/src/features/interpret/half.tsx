@@ -52,6 +52,7 @@ function Line({
     call.store,
     ({ record, phase }) => phase !== 'paused' && record.replayable.includes(turn.id),
   );
+  const isLost = useStore(call.store, ({ openTurnId }) => !turn.reply && openTurnId !== turn.id);
   const large = height / fontScale >= HEIGHT_FOR_DISPLAY_TYPE ? 'display' : 'title';
   const [own, other] =
     turn.language === language ? [turn.heard, turn.reply] : [turn.reply, turn.heard];
@@ -61,7 +62,12 @@ function Line({
         <ContentText variant={isLatest ? large : 'body'} color={isLatest ? 'text' : 'muted'}>
           {own || '…'}
         </ContentText>
-        {isLatest && <ContentText color="muted">{other}</ContentText>}
+        {isLatest && other !== '' && <ContentText color="muted">{other}</ContentText>}
+        {isLatest && isLost && (
+          <Text variant="label" color="danger">
+            {t('interpret.notTranslated')}
+          </Text>
+        )}
       </View>
       <View style={styles.replay}>
         {canReplay && (

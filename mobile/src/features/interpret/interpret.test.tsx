@@ -112,6 +112,15 @@ describe('a lost connection', () => {
     expect(within(half('English')).getByText('Good morning')).toBeOnTheScreen();
   });
 
+  test('asks again for a line that it left untranslated', async () => {
+    const { call } = await inCall('interpret');
+
+    call.hear('Is it safe with aspirin?', 'en');
+    call.drop();
+
+    expect(await within(half('English')).findByText(/Please say it again/)).toBeOnTheScreen();
+  });
+
   test('a call that is stopped offline sends its receipt on reconnecting', async () => {
     const app = await afterALine();
     await app.setOnline(false);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { StartFooter } from '../../results/calls/call-buttons.tsx';
-import { EndedCall } from '../../results/calls/call-result.tsx';
+import { EndedCall } from '../../results/calls/ended-call.tsx';
 import { useCall } from '../../results/calls/use-call.ts';
 import { ToolScreen } from '../../results/tool-screen.tsx';
 import { RowGroup } from '../../ui/card.tsx';

@@ -103,6 +103,17 @@ describe('talking', () => {
     const item = await app.query((sql) => getItem(sql, app.call.id));
     expect(item.content.turns).toMatchObject([PERU]);
   });
+
+  test('a turn that cannot be saved stays on the screen, and the user is told', async () => {
+    const app = await inCall('voice');
+    app.device.reportError.mockReset();
+    await app.query((sql) => sql`PRAGMA query_only = ON`);
+
+    await exchange(app, PERU);
+
+    expect(await screen.findByText("This couldn't be saved")).toBeOnTheScreen();
+    expect(screen.getByText('Lima.')).toBeOnTheScreen();
+  });
 });
 
 describe('pausing', () => {

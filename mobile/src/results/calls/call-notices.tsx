@@ -3,22 +3,20 @@ import { router } from 'expo-router';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Zap from 'lucide-react-native/icons/zap';
-import { useEffect, type ComponentProps } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount } from '../../account/use-account.ts';
 import type { Call } from '../../live/call.ts';
 import { Button } from '../../ui/button.tsx';
 import { haptics } from '../../ui/haptics.ts';
+import { Icon } from '../../ui/icon.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { Text } from '../../ui/text.tsx';
+import { radius, space, useTheme } from '../../ui/theme.ts';
 import { useToast } from '../../ui/toast.tsx';
 import { MeteredButton } from './call-buttons.tsx';
-
-/** Felt as well as shown, since nobody watches the screen of a hands-free call. */
-function Warning(props: Omit<ComponentProps<typeof Notice>, 'tone'>) {
-  useEffect(haptics.failure, [props.title]);
-  return <Notice tone="warning" {...props} />;
-}
 
 export function TopUpButton() {
   const { t } = useTranslation();
@@ -30,12 +28,32 @@ export function UnsavedNotice() {
   return <Notice tone="error" title={t('call.unsaved.title')} detail={t('call.unsaved.detail')} />;
 }
 
+/** One row, since it stays for up to two minutes beside the conversation. */
+function LowCredits({ words }: { words: string }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.row, { backgroundColor: colors.speakSoft }]}>
+      <Icon glyph={Zap} color="speak" />
+      <Text role="alert" aria-live="polite" variant="label" style={styles.words}>
+        {words}
+      </Text>
+      <TopUpButton />
+    </View>
+  );
+}
+
 /** The one thing that most needs saying about a call under way, if anything does. */
 export function CallNotice({ call }: { call: Call }) {
   const { t } = useTranslation();
   const toast = useToast();
   const account = useAccount();
   const { phase, unsaved } = useStore(call.store);
+  const warning = account && phase === 'live' ? creditWarning(totalCredits(account.balance)) : null;
+
+  // Felt as well as shown, since nobody watches the screen of a hands-free call.
+  useEffect(() => {
+    if (warning !== null || phase === 'reconnecting') haptics.failure();
+  }, [warning, phase]);
 
   async function resume() {
     if (!(await call.resume())) toast(t('call.ended.no_microphone'));
@@ -55,17 +73,31 @@ export function CallNotice({ call }: { call: Call }) {
   }
   if (phase === 'reconnecting') {
     return (
-      <Warning icon={WifiOff} title={t('call.dropped.title')} detail={t('call.dropped.detail')} />
+      <Notice
+        tone="warning"
+        icon={WifiOff}
+        title={t('call.dropped.title')}
+        detail={t('call.dropped.detail')}
+      />
     );
   }
-
-  const minutesLeft = account ? totalCredits(account.balance) / COSTS.livePerMinute : Infinity;
-  if (phase === 'live' && minutesLeft < 2) {
-    return (
-      <Warning icon={Zap} title={t(minutesLeft < 1 ? 'call.lastMinute' : 'call.oneMinuteLeft')}>
-        <TopUpButton />
-      </Warning>
-    );
-  }
+  if (warning) return <LowCredits words={t(warning)} />;
   return unsaved && <UnsavedNotice />;
 }
+
+function creditWarning(credits: number) {
+  if (credits < COSTS.livePerMinute) return 'call.lastMinute';
+  return credits < 2 * COSTS.livePerMinute ? 'call.oneMinuteLeft' : null;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    paddingStart: space.md,
+    borderRadius: radius.card,
+  },
+  words: { flex: 1 },
+});

@@ -1,13 +1,22 @@
 import type { CallRecord } from '../../live/call-record.ts';
 import { ItemScreen, useItemId, useSavedItem } from '../item-screen.tsx';
-import { CallResult } from './call-result.tsx';
+import { CallOutcome } from './call-outcome.tsx';
+import { TranscriptActions, TurnList } from './turn-list.tsx';
 
 export function SavedCallScreen() {
-  const saved = useSavedItem<never, CallRecord>(useItemId());
-  if (!saved) return null;
+  const item = useSavedItem<never, CallRecord>(useItemId())?.item;
+  if (!item) return null;
   return (
-    <ItemScreen item={saved.item}>
-      <CallResult record={saved.item.content} />
+    <ItemScreen item={item}>
+      <TurnList
+        record={item.content}
+        ListHeaderComponent={
+          <>
+            <CallOutcome record={item.content} />
+            <TranscriptActions record={item.content} />
+          </>
+        }
+      />
     </ItemScreen>
   );
 }

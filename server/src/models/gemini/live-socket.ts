@@ -6,6 +6,7 @@ import { providerError } from '../provider-errors.ts';
 
 const PATH = '/ws/google.ai.generativelanguage.v1beta.GenerativeService.BidiGenerateContent';
 const SETUP_MS = 10_000;
+const PING_MS = 15_000;
 const RATE_LIMITED = /quota|exhausted|rate limit/i;
 
 interface Connection {
@@ -37,11 +38,14 @@ export function openLiveSocket(
   const send = (message: object) => socket.send(JSON.stringify(message));
   const abandon = () => fail(new AppError('failed', 'The call is over'));
   const deadline = setTimeout(() => fail(new AppError('timeout', 'Gemini is silent')), SETUP_MS);
+  const pinging = setInterval(checkAlive, PING_MS);
+  let hasAnswered = true;
   let state: 'setting_up' | 'open' | 'closed' = 'setting_up';
 
   function close() {
     state = 'closed';
     clearTimeout(deadline);
+    clearInterval(pinging);
     signal.removeEventListener('abort', abandon);
     socket.close();
   }
@@ -53,8 +57,16 @@ export function openLiveSocket(
     else reject(error);
   }
 
+  /** A dead connection would otherwise pass for silence, which the user pays for. */
+  function checkAlive() {
+    if (hasAnswered) socket.ping();
+    else fail(new AppError('failed', 'Gemini has stopped answering'));
+    hasAnswered = false;
+  }
+
   function receive(data: Buffer) {
     if (state === 'closed') return;
+    hasAnswered = true;
     const message = JSON.parse(data.toString()) as LiveServerMessage;
     if (message.setupComplete) {
       state = 'open';
@@ -66,6 +78,7 @@ export function openLiveSocket(
 
   signal.addEventListener('abort', abandon);
   socket.on('open', () => send({ setup }));
+  socket.on('pong', () => (hasAnswered = true));
   socket.on('message', (data: Buffer) => {
     try {
       receive(data);

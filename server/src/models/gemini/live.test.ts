@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { loopbackLive, SET_UP } from '../../../../test/support/loopback-live.ts';
 
 // These messages are written from the SDK's types. No recording holds a goAway or a refusal.
@@ -134,6 +134,17 @@ describe("outliving the provider's connections", () => {
     await provider.connect();
 
     provider.connections[0].socket.send('<html>');
+
+    await expect.poll(() => provider.connections.length).toBe(2);
+  });
+
+  test('a connection that answers no ping is replaced', async () => {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => vi.useRealTimers());
+    const provider = await loopbackLive([SET_UP]);
+    await provider.connect();
+
+    vi.advanceTimersByTime(30_000);
 
     await expect.poll(() => provider.connections.length).toBe(2);
   });

@@ -70,6 +70,7 @@ export default {
     pair: '{{mine}} و{{theirs}}',
     swap: 'تبديل اللغتين',
     flip: 'توجيه النص نحو الطرف الآخر',
+    notTranslated: 'لم تُترجم هذه الجملة. يُرجى إعادتها.',
     translating: 'يترجم',
     languages: {
       en: 'الإنجليزية',

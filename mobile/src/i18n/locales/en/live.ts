@@ -67,6 +67,7 @@ export default {
     pair: '{{mine}} and {{theirs}}',
     swap: 'Swap languages',
     flip: 'Face the other person',
+    notTranslated: 'This was not translated. Please say it again.',
     translating: 'Translating',
     languages: {
       en: 'English',

@@ -2,13 +2,11 @@ import { LANGUAGE_NAMES, type CallTurn } from '@multitool/contract';
 import { FlashList } from '@shopify/flash-list';
 import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useEffect } from 'react';
+import { useEffect, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/device.ts';
 import { replyPath, transcriptText, type CallRecord } from '../../live/call-record.ts';
-import type { Call } from '../../live/call.ts';
 import { GroupedCell } from '../../ui/card.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { ContentText, Text } from '../../ui/text.tsx';
@@ -16,8 +14,6 @@ import { space } from '../../ui/theme.ts';
 import { ActionBar, CopyButton } from '../action-bar.tsx';
 import { ReportButton } from '../report-button.tsx';
 import { useIsPlaying, usePlay } from '../speech/use-audio.ts';
-import { UnsavedNotice } from './call-notices.tsx';
-import { CallOutcome, useEndingText } from './call-outcome.tsx';
 
 interface TurnProps {
   record: CallRecord;
@@ -69,47 +65,34 @@ function TurnRow({ record, turn }: TurnProps) {
   );
 }
 
-/** A call that is over: how it ended, its actions and its transcript. */
-export function CallResult({ record, unsaved }: { record: CallRecord; unsaved?: boolean }) {
+type ListProps = Partial<ComponentProps<typeof FlashList<CallTurn>>>;
+
+/** The whole transcript of a call that is over. */
+export function TurnList({ record, ...props }: { record: CallRecord } & ListProps) {
   const { t } = useTranslation();
-  const { id, turns } = record;
   return (
     <FlashList
-      data={turns}
+      {...props}
+      aria-label={t('call.transcript')}
+      data={record.turns}
       keyExtractor={(turn) => turn.id}
       renderItem={({ item }) => <TurnRow record={record} turn={item} />}
       contentContainerStyle={styles.list}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <CallOutcome record={record} />
-          {unsaved && <UnsavedNotice />}
-          {turns.length > 0 && (
-            <ActionBar>
-              <Text role="heading" variant="label" color="muted" style={styles.heading}>
-                {t('call.transcript')}
-              </Text>
-              <CopyButton text={transcriptText(record)} />
-              <ReportButton job={{ id, itemId: id }} />
-            </ActionBar>
-          )}
-        </View>
-      }
     />
   );
 }
 
-/** The call that has just ended on this screen. */
-export function EndedCall({ call }: { call: Call }) {
-  const { record, unsaved } = useStore(call.store);
-  const { title } = useEndingText(record.ending);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
-  return <CallResult record={record} unsaved={unsaved} />;
+export function TranscriptActions({ record }: { record: CallRecord }) {
+  return (
+    <ActionBar>
+      <CopyButton text={transcriptText(record)} />
+      <ReportButton job={{ id: record.id, itemId: record.id }} />
+    </ActionBar>
+  );
 }
 
 const styles = StyleSheet.create({
   list: { padding: space.lg, paddingTop: space.sm },
-  header: { gap: space.sm },
-  heading: { flexGrow: 1, paddingHorizontal: space.xs },
   turn: { flexDirection: 'row', alignItems: 'flex-end', padding: space.md },
   words: { flex: 1, gap: 2, paddingHorizontal: space.xs },
 });
