@@ -32,7 +32,8 @@ export function MediaActions({ made, children }: { made: MadeFile; children?: Re
   }
 
   async function saveToGallery() {
-    const saved = await photos.saveToGallery(await namedCopy());
+    // Not the named copy: Android's gallery finds no type for a name with a comma in it.
+    const saved = await photos.saveToGallery(files.uri(made.path));
     setGalleryDenied(!saved);
     if (saved) toast(t('media.savedToGallery'));
   }

@@ -41,13 +41,19 @@ export function usePhotoPicker({ folder, path, longestSide, onChange }: PhotoSlo
 
   async function pick(source: PhotoSource) {
     setProblem(null);
-    if (source === 'camera' && !(await camera.request())) return setProblem('cameraDenied');
+    if (source === 'camera' && !(await camera.request())) {
+      setProblem('cameraDenied');
+      return;
+    }
 
     const original = `${SCRATCH_FOLDER}/${randomUUID()}`;
     setBusyWith(source);
     try {
       if (!(await photos.pick(source, original))) return;
-      if (files.size(original) > LIMITS.imageBytes) return setProblem('tooLarge');
+      if (files.size(original) > LIMITS.imageBytes) {
+        setProblem('tooLarge');
+        return;
+      }
       await copyFrom(original).catch(() => setProblem('unopenable'));
     } finally {
       setBusyWith(null);
