@@ -33,7 +33,7 @@ export async function startServer(
       throw new StartupError(`${(error as Error).message}. Check HOST and PORT.`);
     });
   // On connections of their own, queued jobs and refunds do not wait behind a rush of requests.
-  const background = { ...services, db: openDatabase(settings.DATABASE_URL, 2) };
+  const background = { ...services, db: openDatabase(settings.DATABASE_URL, 4) };
   const stopWorker = await startWorker(background, runner, settings.JOB_CONCURRENCY);
   const sweeping = new AbortController();
   const sweepsEnded = runSweeps(background, sweeps, sweeping.signal);

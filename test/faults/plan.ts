@@ -1,9 +1,9 @@
 import { TOOL_NAMES } from '../support/job-inputs.ts';
 import { dice } from './dice.ts';
 
-// A few users at a time, so that their jobs meet in one wallet and run it dry.
-const JOBS_PER_GROUP = 500;
-const USERS_PER_GROUP = 10;
+// Users come in groups. The busiest of each has many jobs going at once, and runs out of credits.
+const JOBS_PER_GROUP = 1000;
+const USERS_PER_GROUP = 40;
 
 /** Who sends which job, and how their phone behaves. The seed decides all of it. */
 export function planJob(seed, number) {

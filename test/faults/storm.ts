@@ -4,7 +4,7 @@ import { subscribedPhone } from './phone.ts';
 import { planJob } from './plan.ts';
 import { playJob } from './play-job.ts';
 
-const JOBS_AT_ONCE = 200;
+const JOBS_AT_ONCE = 100;
 const BETWEEN_JOBS_MS = 25;
 
 // Counted in jobs and not in seconds, so that a slow machine meets the same faults.

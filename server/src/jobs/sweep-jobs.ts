@@ -1,7 +1,11 @@
+import pLimit from 'p-limit';
 import type { Services } from '../services.ts';
 import { endJob } from './end-job.ts';
 import { updateUnfinished } from './job-rows.ts';
 import { findOperation } from './operations.ts';
+
+// More than one, so that a wallet that is locked holds up no other refund.
+const AT_ONCE = 3;
 
 /** Ends each job that no process vouches for, or puts it back in the queue if it can go on. */
 export async function sweepJobs(services: Services): Promise<void> {
@@ -14,7 +18,7 @@ export async function sweepJobs(services: Services): Promise<void> {
     .where((eb) => eb(eb.fn.coalesce('leaseExpiresAt', 'deadlineAt'), '<=', now))
     .execute();
 
-  for (const job of abandoned) {
+  await pLimit(AT_ONCE).map(abandoned, async (job) => {
     const isOverdue = job.deadlineAt !== null && job.deadlineAt <= now;
     // A video with no stored id may have been bought all the same, so it is not started again.
     if (!isOverdue && (await findOperation(services.db, job.id))) {
@@ -23,7 +27,7 @@ export async function sweepJobs(services: Services): Promise<void> {
       const errorCode = isOverdue ? 'timeout' : 'failed';
       await endJob(services, job, { status: 'failed', errorCode });
     }
-  }
+  });
 }
 
 async function requeue({ db, queue }: Services, jobId: string, now: Date): Promise<void> {
