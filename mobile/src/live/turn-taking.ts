@@ -9,7 +9,7 @@ const ECHO_SAMPLES = 0.4 * CALL.microphoneHz;
 // Short enough for the level to follow syllables.
 const PIECE_SAMPLES = 0.1 * CALL.speakerHz;
 
-export interface TurnTakingEvents {
+interface TurnTakingEvents {
   onSpeech: (pcm: ArrayBuffer) => void;
   /** The microphone has stopped being passed on. */
   onPause: () => void;

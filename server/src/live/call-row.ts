@@ -14,7 +14,7 @@ import { leaseFrom } from '../jobs/lease.ts';
 import type { Services } from '../services.ts';
 
 /** What another instance needs to go on with a call. It is kept as the job's input. */
-export interface CallState {
+interface CallState {
   /** Names the socket that the call is on. Only it may write to the row. */
   holder: string;
   /** How many minutes have begun. */

@@ -28,5 +28,6 @@ export default async function interpret(app) {
   await back();
   await tap(t('history.title'), 'tab');
   await tap('頭痛の薬');
+  await see(t('call.status.ended'));
   await shot('saved');
 }

@@ -5,7 +5,7 @@ export default async function voice({ t, tap, see, openTool, subscribe, back, sh
   await shot('empty');
 
   await tap(`${t('call.start')} ·`);
-  await see('Do you have an onion?');
+  await see('This is a sample answer');
   await shot('speaking');
   await see(t('call.status.listening'));
   await shot('listening');
@@ -17,5 +17,6 @@ export default async function voice({ t, tap, see, openTool, subscribe, back, sh
   await back();
   await tap(t('history.title'), 'tab');
   await tap(t('voice.examples.first'));
+  await see(t('call.status.ended'));
   await shot('saved');
 }

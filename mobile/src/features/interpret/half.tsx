@@ -62,7 +62,12 @@ function Line({
         <ContentText variant={isLatest ? large : 'body'} color={isLatest ? 'text' : 'muted'}>
           {own || '…'}
         </ContentText>
-        {isLatest && other !== '' && <ContentText color="muted">{other}</ContentText>}
+        {/* Kept short, so that it never pushes the reader's own language out of view. */}
+        {isLatest && other !== '' && (
+          <ContentText color="muted" numberOfLines={2}>
+            {other}
+          </ContentText>
+        )}
         {isLatest && isLost && (
           <Text variant="label" color="danger">
             {t('interpret.notTranslated')}

@@ -1,11 +1,12 @@
 import type { CallRecord } from '../../live/call-record.ts';
+import { Screen } from '../../ui/screen.tsx';
 import { ItemScreen, useItemId, useSavedItem } from '../item-screen.tsx';
 import { CallOutcome } from './call-outcome.tsx';
 import { TranscriptActions, TurnList } from './turn-list.tsx';
 
 export function SavedCallScreen() {
   const item = useSavedItem<never, CallRecord>(useItemId())?.item;
-  if (!item) return null;
+  if (!item) return <Screen title="" />;
   return (
     <ItemScreen item={item}>
       <TurnList
