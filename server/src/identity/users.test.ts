@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { heldChat, question } from '../../../test/support/held-text.ts';
 import { serverForFile } from '../../../test/support/test-server.ts';
 import { endJob } from '../jobs/end-job.ts';
-import { renewLease } from '../jobs/lease.ts';
+import { leaseRenewer } from '../jobs/lease.ts';
 import { openLiveJob } from '../jobs/live-minutes.ts';
 
 const server = serverForFile();
@@ -69,7 +69,8 @@ async function deletionUnderWay(user) {
   const call = { id: randomUUID(), userId: user.id, tool: 'voice', language: 'en' };
   await openLiveJob(server.services, call);
   const deletion = user.request('DELETE', '/v1/account');
-  await expect.poll(() => renewLease(server.services, call.id)).toBe('cancel_requested');
+  const renewLease = leaseRenewer(server.services);
+  await expect.poll(() => renewLease(call)).toBe('cancel_requested');
   return {
     release: () => Promise.all([endJob(server.services, call, { status: 'canceled' }), deletion]),
   };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { serverForFile } from '../../../test/support/test-server.ts';
 import { endJob } from './end-job.ts';
-import { renewLease } from './lease.ts';
+import { leaseRenewer } from './lease.ts';
 import { openLiveJob, reserveMinute } from './live-minutes.ts';
 
 const server = serverForFile();
@@ -43,7 +43,8 @@ test('a call that has ended is charged no more', async () => {
 test('a call whose process died gets its last minute back, and keeps its transcript', async () => {
   const { user, call } = await inSecondMinute();
   const output = { turns: ['Hello'] };
-  await renewLease(server.services, call.id, { output });
+  const renewLease = leaseRenewer(server.services);
+  await renewLease({ id: call.id, output });
 
   server.clock.advance({ seconds: 20 });
   await server.sweep('jobs');

@@ -7,7 +7,7 @@ import { TOOLS } from '../tools/tool-table.ts';
 import { callTool } from './call-tool.ts';
 import { endJob, type Outcome } from './end-job.ts';
 import type { JobRow } from './job-rows.ts';
-import { RENEW_EVERY_MS, renewLease } from './lease.ts';
+import { RENEW_EVERY_MS, type RenewLease } from './lease.ts';
 import { gatherProgress, storedWork, type WorkSoFar } from './progress.ts';
 
 /** A job that this process is working on. */
@@ -20,7 +20,12 @@ export interface Run {
   giveUp: () => void;
 }
 
-export function startRun(services: Services, job: JobRow, request: JobRequest): Run {
+export function startRun(
+  services: Services,
+  job: JobRow,
+  request: JobRequest,
+  renewLease: RenewLease,
+): Run {
   const { log, now } = services;
   const work: WorkSoFar = { stage: null, text: '', parts: [] };
   const events: Run['events'] = new EventEmitter();
@@ -58,7 +63,7 @@ export function startRun(services: Services, job: JobRow, request: JobRequest): 
   async function renew() {
     try {
       // If the job has ended elsewhere, this only stops the tool.
-      if ((await renewLease(services, job.id, storedWork(work))) !== 'held') cancel();
+      if ((await renewLease({ id: job.id, ...storedWork(work) })) !== 'held') cancel();
     } catch (error) {
       log.warn({ jobId: job.id, err: error }, 'lease could not be renewed');
     }
