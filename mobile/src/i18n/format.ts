@@ -1,19 +1,41 @@
+import type { Language } from '@multitool/contract';
 import type { Locale } from 'date-fns';
 import { format } from 'date-fns/format';
 import { requiredContext } from '../ui/required-context.ts';
+import type { AppLocale } from './locale.ts';
 
 export type Format = ReturnType<typeof createFormat>;
 
 export const [FormatContext, useFormat] = requiredContext<Format>('Formatting');
 
+const USUAL_CLOCK = { twelve: 'h:mm a', twentyFour: 'HH:mm' };
+
+// date-fns knows one clock for each language, but the phone may be set to either.
+const CLOCKS: Partial<Record<Language, typeof USUAL_CLOCK>> = {
+  ja: { twelve: 'aK:mm', twentyFour: 'H:mm' },
+  ko: { twelve: 'a h:mm', twentyFour: 'HH:mm' },
+  id: { twelve: 'h.mm a', twentyFour: 'HH.mm' },
+  tr: { twelve: 'a h:mm', twentyFour: 'HH:mm' },
+};
+
+function timePatternOf(language: Language, uses24hourClock: boolean | null): string {
+  if (uses24hourClock === null) return 'p';
+  const { twelve, twentyFour } = CLOCKS[language] ?? USUAL_CLOCK;
+  return uses24hourClock ? twentyFour : twelve;
+}
+
 /** `uses24hourClock` is the phone's setting, or null to follow the language. */
-export function createFormat(localeTag: string, locale: Locale, uses24hourClock: boolean | null) {
-  const numbers = new Intl.NumberFormat(localeTag);
+export function createFormat(
+  { language, tag }: AppLocale,
+  locale: Locale,
+  uses24hourClock: boolean | null,
+) {
+  const numbers = new Intl.NumberFormat(tag);
   const number = (value: number) => numbers.format(value);
   // date-fns writes Western digits, also where the numbers around them are not.
   const ownDigits = (text: string) => text.replace(/\d/g, (digit) => number(Number(digit)));
   const written = (iso: string, pattern: string) => ownDigits(format(iso, pattern, { locale }));
-  const timePattern = uses24hourClock ? 'HH:mm' : 'p';
+  const timePattern = timePatternOf(language, uses24hourClock);
 
   return {
     number,

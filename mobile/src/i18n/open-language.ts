@@ -11,17 +11,20 @@ export interface OpenLanguage {
 }
 
 export async function openLanguage(
-  { language, tag }: AppLocale,
+  locale: AppLocale,
   uses24hourClock: boolean | null,
 ): Promise<OpenLanguage> {
-  const { catalogue, dateLocale } = await loadLanguage(language);
+  const { catalogue, dateLocale } = await loadLanguage(locale);
+  const format = createFormat(locale, dateLocale, uses24hourClock);
   const i18n = createInstance();
   await i18n.init({
-    lng: tag,
-    fallbackLng: language,
-    resources: { [language]: { translation: catalogue } },
+    lng: locale.tag,
+    fallbackLng: locale.language,
+    resources: { [locale.language]: { translation: catalogue } },
     // React Native draws text as text, so there is nothing to escape.
     interpolation: { escapeValue: false },
   });
-  return { i18n, format: createFormat(tag, dateLocale, uses24hourClock) };
+  // For a string with two numbers, i18next would build a new native formatter at each change.
+  i18n.services.formatter?.add('number', format.number);
+  return { i18n, format };
 }

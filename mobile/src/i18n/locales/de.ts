@@ -718,7 +718,7 @@ export default {
       detail: 'Bis du fortsetzt, beginnt keine neue Minute.',
     },
     oneMinuteLeft: 'Deine Credits reichen für eine weitere Minute',
-    lastMinute: 'Das ist deine letzte Minute',
+    lastMinute: 'Die letzte Minute läuft',
     unsaved: {
       title: 'Das konnte nicht gespeichert werden',
       detail: 'Vielleicht ist dein Speicher voll. Kopiere das Transkript, bevor du gehst.',
