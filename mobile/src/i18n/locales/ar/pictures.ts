@@ -54,7 +54,7 @@ export default {
     before: 'قبل',
     after: 'بعد',
     compare: 'مقارنة الصورة قبل التعديل وبعده',
-    versions: 'النسخ',
+    versions: 'نُسخ الصورة',
     original: 'الأصل',
     version: 'النسخة {{number, number}}',
     examples: {
