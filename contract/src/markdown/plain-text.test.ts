@@ -24,8 +24,8 @@ test('a table is spoken row by row', () => {
 });
 
 test.each([
-  [String.raw`$x = \frac{-b \pm \sqrt{b^2-4ac}}{2a}$`, 'x = (-b ± √(b^2-4ac))/2a'],
-  [String.raw`\(\int_0^2 3t^2\,dt = 8\)`, '∫_0^2 3t^2 dt = 8'],
+  [String.raw`$x = \frac{-b \pm \sqrt{b^2-4ac}}{2a}$`, 'x = (-b ± √(b²-4ac))/2a'],
+  [String.raw`\(\int_0^2 3t^2\,dt = 8\)`, '∫₀² 3t² dt = 8'],
   [String.raw`$\sin\theta \le 90^\circ$`, 'sin theta ≤ 90°'],
   [String.raw`$$5\text{ kg} \times 10\%$$`, '5 kg × 10%'],
 ])('the formula %s is spoken as %s', (formula, spoken) => {

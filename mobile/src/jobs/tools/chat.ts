@@ -52,7 +52,8 @@ export const chatHandler: ToolHandler<ChatTool, Question> = {
     if (!conversation) return;
     const words = plainText(answer);
     // A photo with no note has no title until the answer says what it shows.
-    await saveItem(sql, { ...conversation, title: conversation.title || words, preview: words });
+    const title = conversation.title || words.replace(/\n.*/s, '');
+    await saveItem(sql, { ...conversation, title, preview: words });
     await setSearchText(sql, itemId, id, `${input.text}\n${words}`);
   },
 };
