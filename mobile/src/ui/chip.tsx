@@ -8,10 +8,12 @@ interface ChipProps extends TouchableProps {
   label: string;
   icon?: Glyph;
   highlighted: boolean;
+  /** Leaves the label to screen readers, where there is no room for it. */
+  iconOnly?: boolean;
 }
 
 /** A small pill, inside a target of full size. */
-export function Chip({ label, icon, highlighted, ...props }: ChipProps) {
+export function Chip({ label, icon, highlighted, iconOnly, ...props }: ChipProps) {
   const { colors } = useTheme();
   const ink = highlighted ? 'accent' : 'muted';
   const paint = highlighted
@@ -21,9 +23,11 @@ export function Chip({ label, icon, highlighted, ...props }: ChipProps) {
     <Touchable aria-label={label} {...props} style={styles.target}>
       <View style={[styles.chip, paint]}>
         {icon && <Icon glyph={icon} color={ink} size={16} />}
-        <Text variant="label" color={ink}>
-          {label}
-        </Text>
+        {!iconOnly && (
+          <Text variant="label" color={ink}>
+            {label}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

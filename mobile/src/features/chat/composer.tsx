@@ -2,7 +2,7 @@ import { cleanText, COSTS, LIMITS } from '@multitool/contract';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AttachButton, AttachmentPanel } from '../../results/pictures/attachment.tsx';
 import { DictationButton, DictationPanel } from '../../results/speech/dictation.tsx';
 import { discardDraft } from '../../storage/drafts.ts';
@@ -22,6 +22,7 @@ import { useComposition } from './use-composition.ts';
 import type { Conversation } from './use-conversation.ts';
 
 const COUNTER_SHOWN_FROM = 0.9 * LIMITS.messageCharacters;
+const NARROWEST_FULL_TOOLBAR = 370;
 
 interface ComposerProps {
   conversation: Conversation;
@@ -34,6 +35,7 @@ interface ComposerProps {
 
 export function Composer({ conversation, kept, ask, mode, onStudyChange, begin }: ComposerProps) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const storage = useStorage();
   const composition = useComposition(kept, { dictateAtOnce: begin === 'dictating' });
   const { text, attachmentPath, edit, stopEditing, attachment, dictation } = composition;
@@ -81,6 +83,7 @@ export function Composer({ conversation, kept, ask, mode, onStudyChange, begin }
           aria-checked={mode === 'study'}
           highlighted={mode === 'study'}
           icon={GraduationCap}
+          iconOnly={width / fontScale < NARROWEST_FULL_TOOLBAR}
           label={t('tools.study')}
           onPress={() => onStudyChange(mode !== 'study')}
         />
