@@ -57,8 +57,8 @@ export function createCall(services: CallServices, start: CallStart) {
   function enter(phase: CallState['phase']) {
     setState({ phase });
     clearTimeout(pauseLimit);
-    if (phase === 'paused')
-      pauseLimit = setTimeout(() => end({ reason: 'silence' }), CALL.silenceMs);
+    if (phase !== 'paused') return;
+    pauseLimit = setTimeout(() => end({ reason: 'silence' }), CALL.silenceMs);
   }
 
   /** The microphone comes first, so that nothing is charged for a call that cannot hear. */
@@ -102,6 +102,11 @@ export function createCall(services: CallServices, start: CallStart) {
       onEnded(ending);
     };
     keeper.openCall();
+    // A purchase that Start led to can complete after the user has left the app.
+    if (AppState.currentState === 'background') {
+      pause();
+      return;
+    }
     void connect().then((canHear) => {
       if (!canHear) end({ reason: 'no_microphone' });
     });

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
+import { AppState } from 'react-native';
 import { goBack, newUser, tap } from '../../../test/app.tsx';
 import { atCallScreen, exchange, inCall, START } from '../../../test/calling.ts';
 import { getItem } from '../../storage/items.ts';
@@ -117,6 +118,20 @@ describe('talking', () => {
 });
 
 describe('pausing', () => {
+  afterEach(() => {
+    AppState.currentState = 'active';
+  });
+
+  test('a call does not open the microphone if the user has already left the app', async () => {
+    const app = await atCallScreen('voice');
+    AppState.currentState = 'background';
+
+    await tap(START);
+
+    await screen.findByText('Paused');
+    expect([app.audio.isOpen(), app.calls]).toEqual([false, []]);
+  });
+
   test('in the background, the microphone and the connection are closed', async () => {
     const app = await inCall('voice');
 
