@@ -7,6 +7,7 @@ import type {
   SpeakerEvents,
 } from '../../mobile/src/device/audio/driver.ts';
 import type { Files } from '../../mobile/src/device/files.ts';
+import { chooseFile } from './files.ts';
 import { silentAac } from './silent-aac.ts';
 
 const CAPTURE_FOLDER = 'capture';
@@ -67,18 +68,11 @@ function openMicrophone(files: Files, maxSeconds: number, onEnded: () => void): 
   };
 }
 
-function pickFile(): Promise<PickedFile | null> {
-  const input = Object.assign(document.createElement('input'), { type: 'file' });
-  return new Promise((resolve) => {
-    input.addEventListener('cancel', () => resolve(null));
-    input.addEventListener('change', () => {
-      const file = input.files?.[0];
-      if (!file) return;
-      const uri = URL.createObjectURL(file);
-      resolve({ name: file.name, size: file.size, uri, release: () => URL.revokeObjectURL(uri) });
-    });
-    input.click();
-  });
+async function pickFile(): Promise<PickedFile | null> {
+  const file = await chooseFile();
+  if (!file) return null;
+  const uri = URL.createObjectURL(file);
+  return { name: file.name, size: file.size, uri, release: () => URL.revokeObjectURL(uri) };
 }
 
 export function previewAudio(files: Files): Audio {

@@ -41,3 +41,9 @@ td {
 textarea {
   field-sizing: content;
 }
+
+/* A covered screen keeps its layout on a phone. Without one, a long list would draw all its rows. */
+div[inert][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

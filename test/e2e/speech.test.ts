@@ -15,7 +15,7 @@ test('a recording that the app was killed in the middle of becomes subtitles, of
   await app.tap('Transcribe · 1 credit');
   await app.see('Speaker 1');
   await app.page.context().setOffline(true);
-  await app.tap('Export');
+  await app.tap(/^Export/);
   const download = app.page.waitForEvent('download');
   await app.tap('Subtitles');
 

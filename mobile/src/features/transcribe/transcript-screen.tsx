@@ -54,7 +54,6 @@ export function TranscriptScreen({ item, sound: { path, seconds }, jobs }: Trans
       {seconds === null && <Measuring itemId={item.id} path={path} />}
       {latest?.result && <JobOutcome result={latest.result} />}
       {running ? <JobProgress job={running} /> : offer && <OfferNotice offer={offer} />}
-      {firstPiece && <TranscriptActions title={title} lines={lines} piece={firstPiece} />}
     </View>
   );
   const footer = (
@@ -70,6 +69,7 @@ export function TranscriptScreen({ item, sound: { path, seconds }, jobs }: Trans
       {!isWhole && <ConnectionBanner />}
       <View style={styles.player}>
         <AudioPlayer path={path} title={title} seconds={seconds ?? undefined} onSeek={showLineAt} />
+        {firstPiece && <TranscriptActions title={title} lines={lines} piece={firstPiece} />}
       </View>
       <FlashList
         ref={list}
@@ -96,7 +96,7 @@ export function TranscriptScreen({ item, sound: { path, seconds }, jobs }: Trans
 }
 
 const styles = StyleSheet.create({
-  player: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  player: { paddingHorizontal: space.lg, paddingTop: space.sm },
   header: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   title: { flex: 1 },

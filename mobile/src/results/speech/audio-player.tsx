@@ -3,16 +3,14 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDevice } from '../../device/device.ts';
 import { Card } from '../../ui/card.tsx';
+import { UNMIRRORED } from '../../ui/direction.ts';
 import { space } from '../../ui/theme.ts';
 import { RoundButton } from './round-button.tsx';
 import { SeekBar } from './seek-bar.tsx';
 import { usePlay, usePlayback } from './use-audio.ts';
-
-/** Time runs from left to right in every language. */
-export const UNMIRRORED: ViewStyle = { direction: 'ltr' };
 
 interface AudioPlayerProps {
   path: string;

@@ -7,8 +7,8 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { useDevice } from '../../device/device.ts';
+import { UNMIRRORED } from '../../ui/direction.ts';
 import { useTheme } from '../../ui/theme.ts';
-import { UNMIRRORED } from './audio-player.tsx';
 
 const BAR_WIDTH = 3;
 

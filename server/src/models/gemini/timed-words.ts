@@ -7,7 +7,7 @@ const SEARCH_LENGTH = 80;
 /** What belongs to the word after it: an opening bracket or quote, or a sign such as ¿ or $. */
 const OPENING = /(?<=\s)\S*$|[\p{Ps}\p{Pi}]*$/u;
 
-export function timedWords({ steps = [] }: GoogleGenAIInteraction): Word[] {
+export function timedWords({ steps }: GoogleGenAIInteraction): Word[] {
   const words = steps
     .flatMap((step) => (step.type === 'model_output' ? (step.content ?? []) : []))
     .flatMap((content) => (content.type === 'text' ? wordsIn(content) : []));
