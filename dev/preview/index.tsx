@@ -1,4 +1,5 @@
 import 'katex/dist/katex.min.css';
+import './offline-exports.ts';
 import './preview.css';
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
