@@ -11,7 +11,7 @@ export default async function document(app) {
   await see(t('failure.failed'));
   await shot('failed');
 
-  await type(t('writing.notes'), t('document.examples.report'));
+  await type(t('writing.notes'), t('document.examples.second'));
   await tap(t('common.retry'));
   await app.page.getByRole('heading', { level: 2 }).waitFor();
   await shot('working');

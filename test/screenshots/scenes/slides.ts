@@ -9,7 +9,7 @@ export default async function slides(app) {
   await see(t('job.stage.planning'));
   await shot('working');
   await tap(t('common.cancel'));
-  await see(t('job.stopped'));
+  await see(t('job.notCharged'));
   await shot('stopped');
 
   await type(t('writing.notes'), t('slides.examples.first'));

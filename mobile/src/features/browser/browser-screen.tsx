@@ -11,6 +11,7 @@ import type { BrowserControls, PageState } from '../../device/web.tsx';
 import { useSavedItem } from '../../results/item-screen.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
+import { UNMIRRORED } from '../../ui/direction.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Screen, ScrollColumn } from '../../ui/screen.tsx';
@@ -57,7 +58,7 @@ function Browsing({ start }: { start: string }) {
           variant="caption"
           color="muted"
           numberOfLines={1}
-          style={styles.url}
+          style={[styles.url, UNMIRRORED]}
         >
           {page.url}
         </Text>
@@ -105,5 +106,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.md,
   },
-  url: { flex: 1, direction: 'ltr', writingDirection: 'ltr' },
+  url: { flex: 1, writingDirection: 'ltr' },
 });

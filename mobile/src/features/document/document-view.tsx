@@ -63,7 +63,7 @@ export function DocumentView({ job, onRetry, onStartNew }: DocumentViewProps) {
 
   return (
     <ResultScreen tool="document" item={item} inTool={onStartNew !== undefined} footer={footer}>
-      <ScrollColumn ref={page} {...(!result && scrollProps)}>
+      <ScrollColumn ref={page} keyboardDismissMode="interactive" {...(!result && scrollProps)}>
         <FactsLine facts={facts} onStartNew={result && !editing ? onStartNew : undefined} />
         {editing && content ? (
           <SectionsEditor sections={content} onChange={change} />

@@ -52,7 +52,7 @@ export function DeckView({ id, onStartNew }: { id: string; onStartNew?: () => vo
         />
       }
     >
-      <ScrollColumn ref={page}>
+      <ScrollColumn ref={page} keyboardDismissMode="interactive">
         <FactsLine
           facts={[
             t(`slides.tones.${job.input.tone}`),

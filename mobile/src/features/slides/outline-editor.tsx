@@ -76,7 +76,7 @@ export function OutlineEditor({ job, outline, onChange, onDiscard, onStart }: Ou
 
   return (
     <ToolScreen title={t('slides.outline')} footer={footer}>
-      <ScrollColumn>
+      <ScrollColumn keyboardDismissMode="interactive">
         {failed && <JobOutcome result={failed} />}
         <View style={styles.line}>
           <Text variant="caption" color="muted" style={styles.hint}>
