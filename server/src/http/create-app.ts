@@ -43,6 +43,11 @@ export function createApp(
   parseJsonBodies(app);
   limitPipelining(app);
   monitoring.watchRequests(app);
+  // iOS would keep a copy of each answer in its URL cache, where Clear all cannot reach it.
+  app.addHook('onRequest', (_, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
   app.addHook('onResponse', (request, reply, done) => {
     logRequest(request, reply);
     done();

@@ -38,7 +38,7 @@ test('a download names its type, and may be neither sniffed nor cached', async (
   expect((await download()).headers).toMatchObject({
     'content-type': 'image/jpeg',
     'x-content-type-options': 'nosniff',
-    'cache-control': 'private, no-store',
+    'cache-control': 'no-store',
   });
 });
 

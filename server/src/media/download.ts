@@ -27,7 +27,6 @@ export async function sendFile(
       'accept-ranges': 'bytes',
       // A file never changes, and iOS resumes only a download that has a validator.
       etag: `"${id}"`,
-      'cache-control': 'private, no-store',
       'x-content-type-options': 'nosniff',
     })
     .send(content);

@@ -1,0 +1,13 @@
+import { expect, test } from 'vitest';
+import { serverForFile } from '../../../test/support/test-server.ts';
+
+const server = serverForFile();
+
+test("a job's output may not be cached", async () => {
+  const user = await server.subscriber();
+  const job = await user.runJob('chat', { messages: [{ role: 'user', text: 'Hello' }] });
+
+  const { headers } = await user.request('GET', `/v1/jobs/${job.id}`);
+
+  expect(headers.get('cache-control')).toBe('no-store');
+});
