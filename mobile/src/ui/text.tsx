@@ -12,7 +12,7 @@ interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', color = 'text', centered, style, ...props }: TextProps) {
   const { colors } = useTheme();
   const writingDirection = useDirection();
-  const textAlign = centered ? 'center' : 'start';
+  const textAlign = centered ? 'center' : 'auto';
   return (
     <NativeText
       {...props}
