@@ -32,7 +32,7 @@ export default {
   },
   tools: {
     chat: 'Chat',
-    solve: 'Resolver con foto',
+    solve: 'Resolver',
     study: 'Estudiar',
     research: 'Investigar',
     image: 'Imagen',
@@ -160,7 +160,7 @@ export default {
     },
   },
   study: {
-    intro: { title: 'Paso a paso', detail: 'Pasos numerados, con el porqué de cada uno.' },
+    intro: { title: 'Paso a paso', detail: 'Pasos numerados, con su explicación.' },
     examples: {
       first: '¿Cómo resuelvo x² − 5x + 6 = 0?',
       second: 'Balancea Fe + O₂ → Fe₂O₃',
@@ -172,7 +172,7 @@ export default {
     detail: '{{credits}} al mes para usar en todas.',
     price: 'El precio exacto antes de cada toque',
     refund: 'Si algo falla, recuperas tus créditos',
-    private: 'Sin cuenta, y el historial se queda en tu teléfono',
+    private: 'Sin cuenta, historial solo en tu teléfono',
     allowance: '{{credits}} al mes',
     save: 'Ahorra {{percent, number}} %',
   },

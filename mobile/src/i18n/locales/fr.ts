@@ -33,7 +33,7 @@ export default {
   },
   tools: {
     chat: 'Chat',
-    solve: 'Résoudre en photo',
+    solve: 'Résoudre',
     study: 'Étudier',
     research: 'Recherche',
     image: 'Image',
@@ -178,7 +178,7 @@ export default {
     detail: '{{credits}} par mois, pour tous les outils.',
     price: 'Le prix exact avant chaque action',
     refund: 'Vos crédits remboursés en cas d’échec',
-    private: 'Pas de compte, et l’historique reste sur votre téléphone',
+    private: 'Sans compte, historique sur l’appareil',
     allowance: '{{credits}} par mois',
     save: '−{{percent, number}} %',
   },
@@ -347,7 +347,7 @@ export default {
     copyId: 'Copier l’identifiant d’assistance',
     idPurpose: 'Il nous permet de retrouver vos crédits sans savoir qui vous êtes',
     terms: 'Conditions d’utilisation',
-    privacy: 'Politique de confidentialité',
+    privacy: 'Confidentialité',
     failure: {
       question: 'Et si un outil échoue ?',
       answer:

@@ -150,9 +150,9 @@ export default {
     },
   },
   study: {
-    intro: { title: 'Langkah demi langkah', detail: 'Langkah bernomor, lengkap dengan alasannya.' },
+    intro: { title: 'Langkah demi langkah', detail: 'Langkah bernomor beserta alasannya.' },
     examples: {
-      first: 'Bagaimana cara menyelesaikan x² − 5x + 6 = 0?',
+      first: 'Selesaikan x² − 5x + 6 = 0',
       second: 'Setarakan Fe + O₂ → Fe₂O₃',
       third: 'Kenapa ada musim hujan dan kemarau?',
     },
@@ -162,13 +162,13 @@ export default {
     detail: '{{credits}} per bulan, untuk semua alat.',
     price: 'Lihat harga pastinya sebelum mengetuk',
     refund: 'Kalau gagal, kreditmu kembali',
-    private: 'Tanpa akun, dan riwayat tetap di ponselmu',
+    private: 'Tanpa akun, riwayat hanya di ponsel',
     allowance: '{{credits}} per bulan',
     save: 'Hemat {{percent, number}}%',
   },
   billing: {
     plans: { monthly: 'Bulanan', yearly: 'Tahunan' },
-    billed: { monthly: '{{price}}/bulan', yearly: '{{price}}/tahun' },
+    billed: { monthly: '{{price}}/bln', yearly: '{{price}}/thn' },
     subscribe: 'Berlangganan',
     seePlans: 'Lihat langganan',
     manage: 'Kelola langganan',

@@ -151,7 +151,7 @@ export default {
     },
   },
   study: {
-    intro: { title: '一歩ずつ理解する', detail: '手順を番号付きで、理由とともに解説します。' },
+    intro: { title: '一歩ずつ理解する', detail: '手順とその理由を、順に解説します。' },
     examples: {
       first: 'x² − 5x + 6 = 0 の解き方は？',
       second: 'Fe + O₂ → Fe₂O₃ の係数を求めて',
@@ -160,7 +160,7 @@ export default {
   },
   paywall: {
     title: '13のAIツールを、1つのプランで',
-    detail: '毎月{{credits}}をどのツールにも使えます。',
+    detail: '全ツール共通で、毎月{{credits}}。',
     price: 'タップする前に消費クレジットがわかる',
     refund: '失敗したらクレジットを返還',
     private: 'アカウント不要、履歴は端末内に保存',

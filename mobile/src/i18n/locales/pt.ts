@@ -34,7 +34,7 @@ export default {
   },
   tools: {
     chat: 'Chat',
-    solve: 'Resolver por foto',
+    solve: 'Resolver',
     study: 'Estudar',
     research: 'Pesquisa',
     image: 'Imagem',
@@ -161,7 +161,7 @@ export default {
     },
   },
   study: {
-    intro: { title: 'Um passo de cada vez', detail: 'Passos numerados, com o porquê de cada um.' },
+    intro: { title: 'Um passo de cada vez', detail: 'Passos numerados, todos explicados.' },
     examples: {
       first: 'Como resolver x² − 5x + 6 = 0?',
       second: 'Balanceie Fe + O₂ → Fe₂O₃',
@@ -173,9 +173,9 @@ export default {
     detail: '{{credits}} por mês para usar em todas.',
     price: 'Veja o preço exato antes de cada toque',
     refund: 'Se algo falhar, os créditos voltam',
-    private: 'Sem cadastro, e o histórico fica no seu celular',
+    private: 'Sem cadastro, histórico só no celular',
     allowance: '{{credits}} por mês',
-    save: 'Economize {{percent, number}}%',
+    save: 'Poupe {{percent, number}}%',
   },
   billing: {
     plans: { monthly: 'Mensal', yearly: 'Anual' },

@@ -3,8 +3,8 @@ import type en from '../en/live.ts';
 
 export default {
   call: {
-    start: 'ابدأ',
-    startAgain: 'ابدأ من جديد',
+    start: 'بدء',
+    startAgain: 'البدء من جديد',
     resume: 'استئناف',
     rate: '{{credits}} للدقيقة',
     soFar: '{{time}} · {{credits}} حتى الآن',
@@ -16,10 +16,10 @@ export default {
     replay: 'إعادة الاستماع مجانًا',
     status: {
       connecting: 'جارٍ الاتصال',
-      reconnecting: 'جارٍ إعادة الاتصال',
+      reconnecting: 'جارٍ الاتصال من جديد',
       paused: 'متوقف مؤقتًا',
       listening: 'يستمع',
-      muted: 'الصوت مكتوم',
+      muted: 'الميكروفون مكتوم',
       thinking: 'يفكّر',
       speaking: 'يتحدث',
       ended: 'انتهت المحادثة',
@@ -39,7 +39,7 @@ export default {
       detail: 'لن تبدأ دقيقة جديدة حتى تستأنف.',
     },
     oneMinuteLeft: 'نقاطك تكفي لدقيقة واحدة أخرى',
-    lastMinute: 'هذه دقيقتك الأخيرة',
+    lastMinute: 'هذه آخر دقيقة في المحادثة',
     unsaved: {
       title: 'تعذّر الحفظ',
       detail: 'قد تكون مساحة هاتفك ممتلئة. انسخ نص المحادثة قبل أن تغادر.',
@@ -48,7 +48,7 @@ export default {
   voice: {
     intro: {
       title: 'تحدّث بحرية',
-      detail: 'اسأل بصوتك واسمع الجواب دون أن تلمس هاتفك.',
+      detail: 'اسأل بصوتك واسمع الإجابة دون أن تلمس هاتفك.',
     },
     openings: 'افتتح بسؤال إن شئت',
     examples: {
@@ -56,8 +56,8 @@ export default {
       second: 'ساعدني في التدرّب على مقابلة عمل',
       third: 'اختبرني في عواصم العالم',
     },
-    tapToInterrupt: 'المس للمقاطعة',
-    mute: 'كتم الصوت',
+    tapToInterrupt: 'اضغط للمقاطعة',
+    mute: 'كتم الميكروفون',
     end: 'إنهاء',
   },
   interpret: {

@@ -5,10 +5,10 @@ export default {
   audio: {
     play: 'تشغيل',
     pause: 'إيقاف مؤقت',
-    resume: 'متابعة',
+    resume: 'استئناف',
     position: 'موضع التشغيل',
     positionOf: '{{position}} من {{duration}}',
-    busy: 'أنهِ التسجيل أو المكالمة أولًا.',
+    busy: 'أنهِ التسجيل أو المحادثة أولًا.',
     unplayable: 'لا يمكن تشغيل هذا الملف على هاتفك.',
   },
   reading: {
@@ -46,7 +46,7 @@ export default {
     import: 'استيراد ملف',
     tooLarge: 'يتجاوز هذا الملف {{megabytes, number}} ميغابايت. اختر ملفًا أصغر.',
     measuring: 'جارٍ الرفع لحساب السعر',
-    startOver: 'حذف والبدء من جديد',
+    startOver: 'الحذف والبدء من جديد',
     saved: { title: 'محفوظ في السجل', detail: 'فرّغه الآن أو متى شئت.' },
     start: 'تفريغ',
     startRest: 'تفريغ الباقي',
