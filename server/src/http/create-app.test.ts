@@ -9,5 +9,5 @@ test("a job's output may not be cached", async () => {
 
   const { headers } = await user.request('GET', `/v1/jobs/${job.id}`);
 
-  expect(headers.get('cache-control')).toBe('no-store');
+  expect(headers['cache-control']).toBe('no-store');
 });
