@@ -15,6 +15,7 @@ export function Text({ variant = 'body', color = 'text', centered, style, ...pro
   const textAlign = centered ? 'center' : 'auto';
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       {...props}
       style={[typography[variant], { color: colors[color], textAlign, writingDirection }, style]}
     />

@@ -9,6 +9,8 @@ import { useDirection } from '../../ui/direction.ts';
 import { typography, useTheme } from '../../ui/theme.ts';
 
 const PAGE = {
+  // A screen that is still loading would show its route's name.
+  title: '',
   headerShadowVisible: false,
   headerTitleAlign: 'center',
   headerBackButtonDisplayMode: 'minimal',
@@ -41,7 +43,7 @@ export function AppStack() {
         <StatusBar style="auto" />
         <WithAudioBar>
           <Stack screenOptions={({ route }) => (route.name.startsWith('sheets/') ? SHEET : PAGE)}>
-            <Stack.Screen name="(tabs)" options={{ headerShown: false, title: '' }} />
+            <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
             <Stack.Screen
               name="paywall"
               options={{ presentation: 'modal', headerBackVisible: false }}
