@@ -70,7 +70,7 @@ export async function previewDevice(backendUrl: string): Promise<Device> {
     photos: previewPhotos(files),
     audio,
     callAudio: previewCallAudio(audio),
-    web: previewWeb,
+    webViews: previewWeb,
     printer: previewPrinter(files),
     reportError: console.error,
   };

@@ -31,7 +31,7 @@ export function fakeDevice() {
     photos: fakePhotos(files),
     audio,
     callAudio: fakeCallAudio(audio),
-    web: fakeWeb(),
+    webViews: fakeWeb(),
     printer: fakePrinter(files),
     reportError: jest.fn((error) => console.error(error)),
   };

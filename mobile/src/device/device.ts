@@ -26,7 +26,7 @@ export interface Device {
   photos: Photos;
   audio: Audio;
   callAudio: CallAudio;
-  web: Web;
+  webViews: Web;
   printer: Printer;
   reportError: (error: unknown) => void;
 }

@@ -26,7 +26,7 @@ export function phoneDevice({ store, reportError }: Pick<Device, 'store' | 'repo
     photos: phonePhotos,
     audio,
     callAudio: phoneCallAudio(audio),
-    web: phoneWeb,
+    webViews: phoneWeb,
     printer: phonePrinter,
     reportError,
   };

@@ -59,6 +59,8 @@ test.each([
 
 test.each([
   ['a sentence', 'Tea is old.^ It is hot.', 'Tea is old.[1] It is hot.'],
+  ['a Japanese sentence', '緑茶は古い。^紅茶も。', '緑茶は古い。[1]紅茶も。'],
+  ['an Arabic sentence', 'الشاي قديم.^ وهو ساخن.', 'الشاي قديم.[1] وهو ساخن.'],
   ['a paragraph', 'Tea is old.\n\n^## Next', 'Tea is old.[1]\n\n## Next'],
   ['code in a sentence', 'Call `brew^()` first', 'Call `brew()` [1] first'],
   ['a formula', String.raw`So \(a =^ b\).`, String.raw`So \(a = b\) [1].`],

@@ -31,7 +31,7 @@ const opening = (url: string): PageState => ({ url, loading: true, canGoBack: fa
 
 function Browsing({ start }: { start: string }) {
   const { t } = useTranslation();
-  const { web } = useDevice();
+  const { webViews } = useDevice();
   const controls = useRef<BrowserControls>(null);
   const [visit, setVisit] = useState({ url: start, count: 0, failed: false });
   const [page, setPage] = useState(opening(start));
@@ -85,7 +85,7 @@ function Browsing({ start }: { start: string }) {
           </Notice>
         </ScrollColumn>
       ) : (
-        <web.Browser
+        <webViews.Browser
           key={visit.count}
           ref={controls}
           url={visit.url}

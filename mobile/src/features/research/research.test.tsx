@@ -31,8 +31,8 @@ async function withReport() {
 async function browsing() {
   const { device } = await withReport();
   await tap('1', 'link');
-  await waitFor(() => expect(device.web.browser()).toBeDefined());
-  return device.web;
+  await waitFor(() => expect(device.webViews.browser()).toBeDefined());
+  return device.webViews;
 }
 
 describe('researching', () => {
@@ -104,13 +104,15 @@ describe('a report', () => {
   test('its search suggestions are shown as the provider drew them', async () => {
     const { device } = await withReport();
 
-    await waitFor(() => expect(device.web.pages()[0].html).toContain(REPORT.searchSuggestions[0]));
+    await waitFor(() =>
+      expect(device.webViews.pages()[0].html).toContain(REPORT.searchSuggestions[0]),
+    );
   });
 
   test('a search suggestion leads straight to its results', async () => {
     const { device } = await withReport();
 
-    await waitFor(() => device.web.pages()[0].onLinkPress('https://search.example/?q=tea'));
+    await waitFor(() => device.webViews.pages()[0].onLinkPress('https://search.example/?q=tea'));
 
     expect(Linking.openURL).toHaveBeenCalledWith('https://search.example/?q=tea');
   });

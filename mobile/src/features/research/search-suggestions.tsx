@@ -12,7 +12,7 @@ const ROW_HEIGHT = 56;
 /** The provider's terms ask for these as it drew them, and for a tap to lead straight to its results. */
 export function SearchSuggestions({ suggestions }: { suggestions: string[] }) {
   const { t } = useTranslation();
-  const { web } = useDevice();
+  const { webViews } = useDevice();
   const attempt = useAttempt();
   const { width } = useWindowDimensions();
   if (suggestions.length === 0) return null;
@@ -29,7 +29,10 @@ export function SearchSuggestions({ suggestions }: { suggestions: string[] }) {
   return (
     <Section title={title}>
       <View style={{ height: ROW_HEIGHT * suggestions.length }}>
-        <web.StaticPage html={html} onLinkPress={(url) => attempt(() => Linking.openURL(url))} />
+        <webViews.StaticPage
+          html={html}
+          onLinkPress={(url) => attempt(() => Linking.openURL(url))}
+        />
       </View>
     </Section>
   );

@@ -22,7 +22,7 @@ interface DeckPreviewProps {
 export function DeckPreview({ deck, slide: { order, title, bullets }, onShow }: DeckPreviewProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { web } = useDevice();
+  const { webViews } = useDevice();
   const name = useSlideName()(order, title);
   const count = deck.slides.length;
 
@@ -43,7 +43,7 @@ export function DeckPreview({ deck, slide: { order, title, bullets }, onShow }: 
             <View
               style={[styles.slide, { backgroundColor: colors.card, borderColor: colors.line }]}
             >
-              <web.StaticPage html={slideHtml(deck, index)} />
+              <webViews.StaticPage html={slideHtml(deck, index)} />
             </View>
           )}
         />

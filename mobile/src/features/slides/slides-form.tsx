@@ -3,7 +3,6 @@ import {
   COSTS,
   LIMITS,
   SLIDE_COUNT,
-  Tone,
   type OutlineSlide,
   type SlidesInput,
 } from '@multitool/contract';

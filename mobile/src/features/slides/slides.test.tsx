@@ -160,7 +160,7 @@ describe('a deck', () => {
     await type('Slide title', 'Spring tides');
 
     await waitFor(() =>
-      expect(device.web.pages()).toContainEqual({
+      expect(device.webViews.pages()).toContainEqual({
         html: expect.stringContaining('<h1>Spring tides'),
       }),
     );

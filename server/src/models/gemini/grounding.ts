@@ -21,7 +21,8 @@ export function groundingOf({
   };
 }
 
-function sourceOf({ web: { uri = '', title = '' } = {} }: GroundingChunk): Source | null {
+function sourceOf(chunk: GroundingChunk): Source | null {
+  const { uri = '', title = '' } = chunk.web ?? {};
   const address = URL.parse(uri);
   if (!address || !/^https?:\/\//i.test(uri)) return null;
   return { title: title.trim() || address.hostname, url: uri };
