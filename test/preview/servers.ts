@@ -51,7 +51,6 @@ async function startPreview() {
         ...process.env,
         NODE_ENV: 'development',
         CI: '1',
-        EXPO_NO_METRO_LAZY: '1',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
       },
