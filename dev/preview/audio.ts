@@ -2,6 +2,7 @@ import { createAudio, type Audio } from '../../mobile/src/device/audio/audio.ts'
 import type {
   AudioDriver,
   Microphone,
+  MicrophoneEvents,
   PickedFile,
   Speaker,
   SpeakerEvents,
@@ -40,7 +41,7 @@ function openSpeaker(title: string, events: SpeakerEvents): Speaker {
 }
 
 /** Needs no microphone: it writes silence, and shows a level that rises and falls like speech. */
-function openMicrophone(files: Files, maxSeconds: number, onEnded: () => void): Microphone {
+function openMicrophone(files: Files, maxSeconds: number, events: MicrophoneEvents): Microphone {
   const path = `${CAPTURE_FOLDER}/${crypto.randomUUID()}.aac`;
   let seconds = 0;
   let paused = false;
@@ -48,16 +49,13 @@ function openMicrophone(files: Files, maxSeconds: number, onEnded: () => void): 
   const writing = setInterval(() => void write(), 1000);
   const ticking = setInterval(() => {
     if (!paused) seconds += TICK_SECONDS;
-    if (seconds >= maxSeconds) onEnded();
+    const level = Math.abs(Math.sin(seconds * 9) * Math.sin(seconds * 2));
+    events.onStatus({ paused, seconds, level });
+    if (seconds >= maxSeconds) events.onEnded();
   }, TICK_SECONDS * 1000);
 
   return {
     path,
-    status: () => ({
-      paused,
-      seconds,
-      level: Math.abs(Math.sin(seconds * 9) * Math.sin(seconds * 2)),
-    }),
     pause: () => (paused = true),
     resume: () => (paused = false),
     close() {
@@ -80,7 +78,8 @@ export function previewAudio(files: Files): Audio {
     activate: () => Promise.resolve(),
     deactivate: () => Promise.resolve(),
     openSpeaker,
-    openMicrophone: (...limit) => Promise.resolve(openMicrophone(files, ...limit)),
+    openMicrophone: (maxSeconds, events) =>
+      Promise.resolve(openMicrophone(files, maxSeconds, events)),
     captureFolder: CAPTURE_FOLDER,
     pickFile,
   };

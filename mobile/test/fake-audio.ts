@@ -63,13 +63,12 @@ function fakeMicrophone(files) {
   let takes = 0;
   const microphone = {
     isOpen: false,
-    async open(maxSeconds, end) {
+    async open(_, { onStatus, onEnded: end }) {
       const path = `capture/take-${++takes}.aac`;
-      Object.assign(microphone, { isOpen: true, paused: false, seconds: 0, path, maxSeconds, end });
+      Object.assign(microphone, { isOpen: true, paused: false, seconds: 0, path, onStatus, end });
       await microphone.hear(0);
       return {
         path,
-        status: () => ({ paused: microphone.paused, seconds: microphone.seconds, level: 0.5 }),
         pause: () => (microphone.paused = true),
         resume: () => (microphone.paused = false),
         close: async () => (microphone.isOpen = false),
@@ -77,6 +76,7 @@ function fakeMicrophone(files) {
     },
     hear(seconds) {
       if (!microphone.paused) microphone.seconds += seconds;
+      microphone.onStatus({ paused: microphone.paused, seconds: microphone.seconds, level: 0.5 });
       return files.write(microphone.path, silentAac(microphone.seconds));
     },
   };

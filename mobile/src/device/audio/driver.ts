@@ -24,10 +24,16 @@ export interface MicrophoneStatus {
   level: number;
 }
 
+export interface MicrophoneEvents {
+  /** Comes about ten times a second. */
+  onStatus: (status: MicrophoneStatus) => void;
+  /** An end that the app did not ask for, such as the time limit. */
+  onEnded: () => void;
+}
+
 export interface Microphone {
   /** The file that is being written, in `captureFolder`. */
   path: string;
-  status: () => MicrophoneStatus;
   pause: () => void;
   resume: () => void;
   close: () => Promise<void>;
@@ -47,8 +53,8 @@ export interface AudioDriver {
   deactivate: () => Promise<void>;
   /** The title is for the lock screen. */
   openSpeaker: (title: string, events: SpeakerEvents) => Speaker;
-  /** Starts recording. `onEnded` tells of an end that the app did not ask for. */
-  openMicrophone: (maxSeconds: number, onEnded: () => void) => Promise<Microphone>;
+  /** Starts recording. */
+  openMicrophone: (maxSeconds: number, events: MicrophoneEvents) => Promise<Microphone>;
   captureFolder: string;
   pickFile: () => Promise<PickedFile | null>;
 }

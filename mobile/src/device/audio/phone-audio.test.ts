@@ -17,6 +17,8 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ delete: jest.fn() })) }));
 jest.mock('../files.ts', () => ({ phoneFiles: { uri: (path) => `file:///documents/${path}` } }));
 
+jest.useFakeTimers();
+
 /** A native object whose methods are mocks. `emit` sends its listener an event. */
 function nativeObject(methods, fields) {
   const object = Object.fromEntries(methods.split(' ').map((name) => [name, jest.fn()]));
@@ -120,7 +122,11 @@ describe('recording', () => {
   });
 
   test('reports its time and level', async () => {
-    expect((await record()).recorder.getState()).toMatchObject({ seconds: 1.5, level: 0.8 });
+    const { recorder } = await record();
+
+    jest.advanceTimersByTime(100);
+
+    expect(recorder.getState()).toMatchObject({ seconds: 1.5, level: 0.8 });
   });
 
   test('ends with its file even if the recorder fails to stop', async () => {

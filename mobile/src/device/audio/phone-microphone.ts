@@ -1,10 +1,17 @@
-import { AudioModule, AudioQuality, IOSOutputFormat, type RecordingOptions } from 'expo-audio';
+import {
+  AudioModule,
+  AudioQuality,
+  IOSOutputFormat,
+  type RecorderState,
+  type RecordingOptions,
+} from 'expo-audio';
 import { Platform } from 'react-native';
-import type { Microphone } from './driver.ts';
+import type { Microphone, MicrophoneEvents, MicrophoneStatus } from './driver.ts';
 
 /** Where expo-audio writes, inside the documents folder. */
 export const CAPTURE_FOLDER = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
 
+const STATUS_INTERVAL_MS = 100;
 const SILENT_DECIBELS = -55;
 
 // A bare AAC stream can be read up to its last frame, while an M4A that was never closed is lost.
@@ -12,13 +19,12 @@ const SOUND = { extension: '.aac', sampleRate: 16_000, numberOfChannels: 1, bitR
 
 // No file name: iOS opens the recorder again when its media service restarts, which would empty
 // a file of the same name.
-const options = (): RecordingOptions => ({
+const options = (): Partial<RecordingOptions> => ({
   ...SOUND,
   directory: 'document',
   isMeteringEnabled: true,
   ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH },
   android: { outputFormat: 'aac_adts', audioEncoder: 'aac' },
-  web: {},
 });
 
 function createRecorder() {
@@ -27,7 +33,16 @@ function createRecorder() {
   return new AudioModule.AudioRecorder({ ...shared, ...(Platform.OS === 'ios' ? ios : android) });
 }
 
-export async function openMicrophone(maxSeconds: number, onEnded: () => void): Promise<Microphone> {
+function statusOf(state: RecorderState): MicrophoneStatus {
+  const { isRecording, durationMillis, metering = SILENT_DECIBELS } = state;
+  const level = Math.min(1, Math.max(0, 1 - metering / SILENT_DECIBELS));
+  return { paused: !isRecording, seconds: durationMillis / 1000, level };
+}
+
+export async function openMicrophone(
+  maxSeconds: number,
+  events: MicrophoneEvents,
+): Promise<Microphone> {
   const recorder = createRecorder();
   try {
     await recorder.prepareToRecordAsync(options());
@@ -38,20 +53,20 @@ export async function openMicrophone(maxSeconds: number, onEnded: () => void): P
     throw error;
   }
   const subscription = recorder.addListener('recordingStatusUpdate', ({ isFinished }) => {
-    if (isFinished) onEnded();
+    if (isFinished) events.onEnded();
   });
+  const timer = setInterval(
+    () => events.onStatus(statusOf(recorder.getStatus())),
+    STATUS_INTERVAL_MS,
+  );
   const uri = recorder.uri ?? '';
 
   return {
     path: `${CAPTURE_FOLDER}${uri.slice(uri.lastIndexOf('/'))}`,
-    status() {
-      const { isRecording, durationMillis, metering = SILENT_DECIBELS } = recorder.getStatus();
-      const level = Math.min(1, Math.max(0, 1 - metering / SILENT_DECIBELS));
-      return { paused: !isRecording, seconds: durationMillis / 1000, level };
-    },
     pause: () => recorder.pause(),
     resume: () => recorder.record(),
     async close() {
+      clearInterval(timer);
       subscription.remove();
       try {
         await recorder.stop();

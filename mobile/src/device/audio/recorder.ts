@@ -2,7 +2,6 @@ import { createStore } from 'zustand/vanilla';
 import type { AudioDriver, Microphone, MicrophoneStatus, MicrophoneUse } from './driver.ts';
 import type { Claim } from './session.ts';
 
-const LEVEL_INTERVAL_MS = 100;
 // Stopping takes a moment, which must not spill into another paid minute.
 const STOPPING_SECONDS = 0.5;
 
@@ -19,16 +18,14 @@ export function createRecorder(driver: AudioDriver, claim: Claim) {
   const store = createStore<(Take & MicrophoneStatus) | null>(() => null);
   let input: { microphone: Microphone; end: () => void } | null = null;
 
-  function readStatus() {
-    if (input) store.setState(input.microphone.status());
+  function onStatus(status: Partial<MicrophoneStatus>) {
+    if (input) store.setState(status);
   }
 
   async function follow(take: Take, microphone: Microphone) {
     const ended = new Promise<void>((end) => (input = { microphone, end }));
-    const timer = setInterval(readStatus, LEVEL_INTERVAL_MS);
-    store.setState({ ...take, ...microphone.status() }, true);
+    store.setState({ ...take, paused: false, seconds: 0, level: 0 }, true);
     await ended;
-    clearInterval(timer);
     const seconds = store.getState()?.seconds ?? null;
     store.setState(null, true);
     return seconds;
@@ -51,11 +48,12 @@ export function createRecorder(driver: AudioDriver, claim: Claim) {
 
     /** Null if the microphone is in use. `ended` gives the take's length, whatever ends it. */
     async start({ id, use }: Omit<Take, 'path'>, maxMinutes: number) {
-      const release = await claim(use, () => void stop());
+      const onEnded = () => void stop();
+      const release = await claim(use, onEnded);
       if (!release) return null;
       try {
         const maxSeconds = maxMinutes * 60 - STOPPING_SECONDS;
-        const microphone = await driver.openMicrophone(maxSeconds, () => void stop());
+        const microphone = await driver.openMicrophone(maxSeconds, { onStatus, onEnded });
         const take: Take = { id, use, path: microphone.path };
         return { take, ended: follow(take, microphone).finally(release) };
       } catch (error) {
@@ -67,7 +65,7 @@ export function createRecorder(driver: AudioDriver, claim: Claim) {
     setPaused(paused: boolean) {
       if (paused) input?.microphone.pause();
       else input?.microphone.resume();
-      readStatus();
+      onStatus({ paused });
     },
   };
 }

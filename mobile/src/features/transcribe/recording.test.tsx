@@ -39,7 +39,7 @@ test('time spent paused is not recorded', async () => {
 test('a phone call shows as a pause that can be resumed', async () => {
   const app = await recording(30);
 
-  app.device.audio.microphone.paused = true;
+  app.device.audio.microphone.onStatus({ paused: true, seconds: 30, level: 0 });
 
   expect(await button('Resume')).toBeOnTheScreen();
 });

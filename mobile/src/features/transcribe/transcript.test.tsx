@@ -95,7 +95,7 @@ describe('a transcript', () => {
 
   test('can be moved through by a screen reader', async () => {
     await transcribed();
-    const position = screen.getByRole('slider', { name: 'Position' });
+    const position = screen.getByRole('adjustable', { name: 'Position' });
 
     await fireEvent(position, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 

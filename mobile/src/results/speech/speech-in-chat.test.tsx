@@ -154,6 +154,8 @@ describe('dictation', () => {
 
   test('survives the app being killed mid-sentence', async () => {
     const app = await dictating();
+    // A killed app gets no chance to close the microphone.
+    jest.spyOn(app.device.audio.recorder, 'stop').mockResolvedValue();
 
     await app.kill();
     app.device.audio = fakeAudio(app.device.files);

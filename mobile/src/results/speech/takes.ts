@@ -55,24 +55,22 @@ async function saveTake(
   const { values, files } = storage;
   if (use === 'dictation') {
     const sound = await keepAac(device, path, `${DICTATION.key}/${id}`);
-    await values.set(DICTATION, {
-      said: sound && { id, path: sound.path, seconds: sound.seconds ?? seconds },
-    });
+    const said = sound && { id, path: sound.path, seconds: sound.seconds ?? seconds };
+    if (said) await values.set(DICTATION, { said });
   } else {
     const sound = await keepAac(device, path, itemFolder(id));
-    const isWanted = sound !== null && (await setItemSound(storage, id, sound));
-    if (!isWanted) await deleteItem(storage, id);
+    if (sound) await setItemSound(storage, id, sound);
+    // Nothing was recorded, or the user has deleted the item meanwhile.
+    if (!(await storage.read((sql) => getItem(sql, id)))?.content) await deleteItem(storage, id);
   }
   const others = values.get(UNSAVED_TAKES).filter((take) => take.id !== id);
   await values.set(UNSAVED_TAKES, others);
   files.remove(path);
 }
 
-/** False if the item has been deleted meanwhile. */
-export function setItemSound(storage: Storage, id: string, sound: Sound): Promise<boolean> {
+export function setItemSound(storage: Storage, id: string, sound: Sound): Promise<void> {
   return storage.write(async (sql) => {
     const item = await getItem(sql, id);
     if (item) await saveItem(sql, { ...item, content: sound });
-    return item !== null;
   });
 }
