@@ -4,7 +4,7 @@ type English = typeof en;
 type PluralForm = 'zero' | 'one' | 'two' | 'few' | 'many';
 
 /** English's keys, with whichever plural forms the language has. */
-export type Translation<Source> = {
+type Translation<Source> = {
   [
     Key in keyof Source as Key extends `${string}_${PluralForm}` ? never : Key
   ]: Source[Key] extends string ? string : Translation<Source[Key]>;
