@@ -1,19 +1,22 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
+import type { ReleaseExtra } from './release-settings.ts';
 import { startMonitoring } from './src/device/monitoring.ts';
 import { phoneDevice } from './src/device/phone-device.ts';
 import { revenueCatStore } from './src/device/revenuecat-store.ts';
-import type { ReleaseSettings } from './release-settings.ts';
 import { Root } from './src/root.tsx';
 
-const { config, revenueCatKeys, sentryDsn } = Constants.expoConfig?.extra as ReleaseSettings;
+const { config, revenueCatKeys, sentryDsn } = Constants.expoConfig?.extra as ReleaseExtra;
 
+const { reportError, reportStarted } = startMonitoring(sentryDsn);
 void SplashScreen.preventAutoHideAsync();
-const device = phoneDevice({
-  reportError: startMonitoring(sentryDsn),
-  store: revenueCatStore(Platform.OS === 'ios' ? revenueCatKeys.ios : revenueCatKeys.android),
-});
+const store = revenueCatStore(Platform.OS === 'ios' ? revenueCatKeys.ios : revenueCatKeys.android);
+const device = phoneDevice({ store, reportError });
 
-registerRootComponent(() => <Root device={device} config={config} />);
+registerRootComponent(function App() {
+  useEffect(() => reportStarted(), []);
+  return <Root device={device} config={config} />;
+});

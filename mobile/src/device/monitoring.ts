@@ -1,13 +1,39 @@
-import * as Sentry from '@sentry/react-native';
+import {
+  appLoaded,
+  captureException,
+  getClient,
+  init,
+  reactNativeTracingIntegration,
+  type ErrorEvent,
+  type Exception,
+  type StackFrame,
+} from '@sentry/react-native';
 
-const SHARE_OF_SESSIONS_TRACED = 0.1;
+export interface Monitoring {
+  reportError: (error: unknown) => void;
+  /** Ends the time that is reported as the app's start. */
+  reportStarted: () => void;
+}
 
-/** An error's message can quote a prompt, an answer or a file name. Its type and stack cannot. */
-function withoutContent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
-  const values = event.exception?.values?.map((exception) => ({ ...exception, value: undefined }));
+const SHARE_OF_SCREENS_TIMED = 0.1;
+
+const placeOf = (frame: StackFrame) => [frame.function, frame.lineno, frame.colno].join();
+
+/** A message can quote a prompt, an answer or a file name. A type and a stack cannot. */
+function withoutMessage({ value = '', stacktrace, ...exception }: Exception): Exception {
+  // A stack's text begins with the message, and Sentry takes any line with a path for a frame.
+  const misread = getClient()
+    ?.getOptions()
+    .stackParser(`${exception.type ?? ''}: ${value}`);
+  const misreadPlaces = new Set(misread?.map(placeOf));
+  const frames = stacktrace?.frames?.filter((frame) => !misreadPlaces.has(placeOf(frame)));
+  return { ...exception, stacktrace: frames && { frames } };
+}
+
+function withoutContent(event: ErrorEvent): ErrorEvent {
   return {
     ...event,
-    exception: { values },
+    exception: { values: event.exception?.values?.map(withoutMessage) },
     message: undefined,
     extra: undefined,
     request: undefined,
@@ -16,18 +42,21 @@ function withoutContent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
 }
 
 /**
- * Starts Sentry if there is a DSN, and gives the function that reports an error.
+ * Starts Sentry if there is a DSN. It gets errors, and the timing of the start and of screens.
  * The app is not passed through `Sentry.wrap`, which records the text under each touch.
  */
-export function startMonitoring(dsn: string | undefined): (error: unknown) => void {
-  if (!dsn) return () => undefined;
-  Sentry.init({
+export function startMonitoring(dsn: string | undefined): Monitoring {
+  if (!dsn) return { reportError: () => undefined, reportStarted: () => undefined };
+  init({
     dsn,
+    // The native SDK is already running, with the hook in native/crash-reports.ts.
+    autoInitializeNativeSdk: false,
     sendDefaultPii: false,
     maxBreadcrumbs: 0,
-    enableNetworkBreadcrumbs: false,
-    tracesSampleRate: SHARE_OF_SESSIONS_TRACED,
+    tracesSampleRate: SHARE_OF_SCREENS_TIMED,
+    // A request's span holds its whole URL, and the server times requests itself.
+    integrations: [reactNativeTracingIntegration({ traceFetch: false, traceXHR: false })],
     beforeSend: withoutContent,
   });
-  return (error) => void Sentry.captureException(error);
+  return { reportError: (error) => void captureException(error), reportStarted: appLoaded };
 }
