@@ -15,7 +15,7 @@ export interface Sweep {
 
 /** Periodic work. Every instance runs all of it, so each sweep is safe to run twice at once. */
 export const SWEEPS: Record<string, Sweep> = {
-  jobs: { everyMs: 3000, run: sweepJobs },
+  jobs: { everyMs: 1000, run: sweepJobs },
   operations: { everyMs: 3000, run: discardEndedOperations },
   billing: { everyMs: 1000, run: syncDueCustomers },
   outputs: { everyMs: 60_000, run: eraseUncollectedOutputs },
