@@ -22,8 +22,8 @@ export async function openJobQueue(databaseUrl: string, log: FastifyBaseLogger):
     max: 2,
     schedule: false,
     useListenNotify: true,
-    superviseIntervalSeconds: 5,
-    monitorIntervalSeconds: 5,
+    superviseIntervalSeconds: 2,
+    monitorIntervalSeconds: 2,
   });
   boss.on('error', (error) => log.warn({ err: error }, 'queue fault'));
   await boss.start();

@@ -1,7 +1,9 @@
+import { EventEmitter } from 'node:events';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { heldTool } from '../../../test/support/held-tool.ts';
 import { instanceBeside, serverForTest } from '../../../test/support/test-server.ts';
+import { startWorker } from './worker.ts';
 
 const research = (topic) => ({ topic, depth: 'standard' });
 
@@ -107,4 +109,17 @@ test('a queued job starts while requests hold all their connections', async () =
   });
 
   expect(call.input.topic).toBe('waves');
+});
+
+test('a job that is claimed and never begun is refunded after ten seconds', async () => {
+  const { server, user } = await busyWorker();
+  const deadRunner = { start: () => ({ events: new EventEmitter() }) };
+  await startWorker(server.services, deadRunner, 2);
+  const { body } = await user.putJob('research', research('waves'));
+  await expect.poll(() => user.job(body.id)).toMatchObject({ status: 'running' });
+
+  server.clock.advance({ seconds: 10 });
+  await server.sweep('jobs');
+
+  expect((await user.job(body.id)).refundedCredits).toBe(6);
 });

@@ -1,8 +1,10 @@
 import { JobRequest } from '@multitool/contract';
 import type { Services } from '../services.ts';
 import { JOB_COLUMNS, updateUnfinished } from './job-rows.ts';
-import { leaseFrom } from './lease.ts';
 import type { Runner } from './runner.ts';
+
+// Shorter than a lease, since a video whose claim is lost may have waited out a whole one already.
+const CLAIM_MS = 10_000;
 
 /** Runs queued jobs, `concurrency` at most. Returns a function that stops it from taking more. */
 export async function startWorker(
@@ -39,7 +41,7 @@ export async function startWorker(
 function claim({ db, now }: Services, jobId: string) {
   return updateUnfinished(db, jobId)
     .where('leaseExpiresAt', 'is', null)
-    .set({ status: 'running', leaseExpiresAt: leaseFrom(now()) })
+    .set({ status: 'running', leaseExpiresAt: new Date(now().getTime() + CLAIM_MS) })
     .returning([...JOB_COLUMNS, 'input'])
     .executeTakeFirst();
 }
