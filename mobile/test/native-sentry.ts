@@ -2,6 +2,7 @@ import { NativeModules } from 'react-native';
 
 /** Stands in for Sentry's native half, to which the real JavaScript SDK hands every envelope. */
 export function nativeSentry() {
+  clearTimersAtEnd();
   const launchedAt = Date.now();
   const captureEnvelope = jest.fn(async () => true);
   const answers = {
@@ -28,4 +29,17 @@ export function nativeSentry() {
     errors: () => payloads().filter(({ exception }) => exception),
     transaction: (name) => payloads().find(({ transaction }) => transaction === name),
   };
+}
+
+/** The SDK never stops some of its timers, which would fire during the next test file. */
+function clearTimersAtEnd() {
+  const timers = [];
+  for (const name of ['setTimeout', 'setInterval']) {
+    const start = globalThis[name];
+    globalThis[name] = (...args) => {
+      timers.push(start(...args));
+      return timers.at(-1);
+    };
+  }
+  afterAll(() => timers.forEach((timer) => clearTimeout(timer)));
 }
