@@ -11,7 +11,7 @@ textarea {
 }
 
 /* A native header keeps a long title clear of its buttons, and its buttons clear of the edge. */
-div:has(> h1[aria-level='1']:only-child) {
+div:has(> h1[aria-level='1']:only-child):has(+ div > *) {
   max-width: calc(100vw - 190px) !important;
   margin-inline: 0 !important;
 }

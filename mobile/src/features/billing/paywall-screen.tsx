@@ -61,7 +61,6 @@ export function PaywallScreen() {
             credits: t('common.credits', { count: MONTHLY_ALLOWANCE }),
           })}
         />
-        <Points points={[t('paywall.price'), t('paywall.refund'), t('paywall.private')]} />
         {prices ? (
           PaidPlan.options.map((plan) => (
             <PlanCard
@@ -75,6 +74,7 @@ export function PaywallScreen() {
         ) : (
           <PricesUnavailable />
         )}
+        <Points points={[t('paywall.price'), t('paywall.refund'), t('paywall.private')]} />
         <Text variant="caption" color="muted" centered>
           {t('billing.terms')}
         </Text>
