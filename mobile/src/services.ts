@@ -12,8 +12,6 @@ import { createJobTracker } from './jobs/tracker.ts';
 import { LANGUAGE } from './storage/settings.ts';
 import { openStorage } from './storage/storage.ts';
 
-export type Services = Awaited<ReturnType<typeof openServices>>;
-
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {

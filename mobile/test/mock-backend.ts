@@ -6,7 +6,7 @@ import { jobRoutes, refusal } from './mock-jobs.ts';
 
 export const BACKEND_URL = 'http://backend.test';
 
-export const network = setupServer();
+const network = setupServer();
 beforeAll(() => network.listen({ onUnhandledFrame: 'error' }));
 afterAll(() => network.close());
 

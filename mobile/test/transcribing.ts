@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { subscriber, tap } from './app.tsx';
 
-export const LINES = [
+const LINES = [
   { start: 0, end: 4, speaker: 1, text: 'Shall we begin?' },
   { start: 42, end: 45, speaker: 2, text: 'Sales are up.' },
 ];

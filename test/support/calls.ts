@@ -4,7 +4,7 @@ import { CALL, ServerMessage } from '@multitool/contract';
 import { expect, onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 
-export const VOICE = { tool: 'voice' };
+const VOICE = { tool: 'voice' };
 export const INTERPRET = { tool: 'interpret', languages: ['tr', 'ja'] };
 
 export const sound = (milliseconds, loudness = 0) => Buffer.alloc(32 * milliseconds, loudness);

@@ -27,14 +27,10 @@ export async function keepAccount(values: KeptValues, account: Account): Promise
   return account;
 }
 
-export function forgetAccount(values: KeptValues): Promise<void> {
-  return values.reset('account/');
-}
-
 /** A new identity has no credits, whatever the one before it had. */
 export async function startNewAccount(values: KeptValues): Promise<void> {
   const hadPlan = isSubscribed(values.get(ACCOUNT)) || values.get(RESTORE_SUGGESTED);
-  await forgetAccount(values);
+  await values.reset('account/');
   await values.set(RESTORE_SUGGESTED, hadPlan);
 }
 

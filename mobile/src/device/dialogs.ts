@@ -1,7 +1,7 @@
 import { shareAsync } from 'expo-sharing';
 import { Alert } from 'react-native';
 
-export interface Question {
+interface Question {
   title: string;
   message: string;
   confirmLabel: string;

@@ -9,7 +9,7 @@ export interface StartedJob<Input> {
   input: Input;
 }
 
-export interface Sending {
+interface Sending {
   /** Sends a file unless the server has it, and gives its upload id. */
   upload: (path: string) => Promise<string>;
   read: Storage['read'];

@@ -7,7 +7,7 @@ export function Card({ style, ...props }: ViewProps) {
   return <View {...props} style={[styles.card, { backgroundColor: colors.card }, style]} />;
 }
 
-export function Divider() {
+function Divider() {
   const { colors } = useTheme();
   return <View style={[styles.divider, { backgroundColor: colors.line }]} />;
 }

@@ -9,8 +9,10 @@ import { radius, space, useTheme } from './theme.ts';
 const VISIBLE_MS = 3000;
 const HEADER_HEIGHT = 60;
 
-/** `useToast` gives a function that shows a short confirmation, and reads it to a screen reader. */
-export const [ToastContext, useToast] = requiredContext<(message: string) => void>('A toast');
+const [ToastContext, useToast] = requiredContext<(message: string) => void>('A toast');
+
+/** Gives a function that shows a short confirmation, and reads it to a screen reader. */
+export { useToast };
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const { colors } = useTheme();

@@ -11,7 +11,7 @@ export interface ChatDraft {
   edit: (Question & { tool: ChatTool }) | null;
 }
 
-export const BLANK: Composition = { text: '', attachmentPath: null };
+const BLANK: Composition = { text: '', attachmentPath: null };
 const EMPTY: ChatDraft = { next: BLANK, edit: null };
 
 /** A conversation that has not begun has no id yet. */

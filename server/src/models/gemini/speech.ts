@@ -4,7 +4,7 @@ import type { GeminiSettings } from '../model-settings.ts';
 import type { SpeechModel } from '../speech-models.ts';
 import { inlineMedia, interact } from './interactions.ts';
 
-export const GEMINI_VOICES: Record<Voice, string> = {
+const GEMINI_VOICES: Record<Voice, string> = {
   clear: 'Erinome',
   warm: 'Sulafat',
   bright: 'Zephyr',
