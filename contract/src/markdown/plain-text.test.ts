@@ -55,3 +55,7 @@ test('emphasis nested thousands deep is read to its end', () => {
 
   expect(plainText(`${stars}deep${stars}`)).toBe('deep');
 });
+
+test('a citation mark takes a no-break space with it, as it does a plain one', () => {
+  expect(spokenText('Boil the water\u00A0[2].')).toBe('Boil the water.');
+});
