@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { freshInstall } from './fresh-install.ts';
 
-async function oneItemInHistory(language) {
+async function oneItemInHistory(language, question) {
   const app = await freshInstall({ language });
   await app.subscribe();
   await app.openTool('chat');
-  await app.type(app.t('chat.askAnything'), 'Tides');
+  await app.type(app.t('chat.askAnything'), question);
   await app.tap(`${app.t('chat.send')} ·`);
   await app.control(app.t('chat.regenerate')).waitFor();
   await app.back();
@@ -29,10 +29,22 @@ test.each([
   ['en', 'left', -140],
   ['ar', 'right', 140],
 ])('in %s, a swipe to the %s reveals Delete', async (language, _, distance) => {
-  const app = await oneItemInHistory(language);
+  const app = await oneItemInHistory(language, 'Tides');
 
   await swipe(app, app.control('Tides'), distance);
   await app.page.getByLabel(app.t('common.delete')).click();
 
   await expect(app.see(app.t('history.empty.title'))).resolves.toBeUndefined();
+});
+
+test('in Arabic, a chat that mixes Arabic, English and code is found without its vowel signs', async () => {
+  const app = await oneItemInHistory('ar', 'اشرح لي دَالَّة useEffect(() => {}, []) في React');
+  await app.type(app.t('history.search'), 'Vue');
+  await app.see(app.t('history.noMatch.title'));
+
+  await app.type(app.t('history.search'), 'داله useeffect(');
+  await app.tap('React');
+
+  const code = app.page.locator('pre').filter({ visible: true });
+  expect(await code.evaluate((block) => getComputedStyle(block).direction)).toBe('ltr');
 });

@@ -19,6 +19,7 @@ export default async function chat({ t, tap, see, type, control, openTool, back,
 
   await type(t('chat.askFollowUp'), '#slow');
   await tap(`${t('chat.send')} ·`);
+  await see(t('job.stage.working'));
   await shot('working');
   await back();
   await shot('home');
