@@ -14,7 +14,7 @@ interface Reading {
 
 const kept = (text: string) => text;
 const skipped = () => '';
-const withoutCitationMarks = (text: string) => text.replace(/\p{Zs}?\[[1-9]\d{0,2}\]/g, '');
+const withoutCitationMarks = (text: string) => text.replace(/\p{Zs}?\[[1-9]\d{0,2}\]/gu, '');
 const withShortAddresses = (text: string) =>
   text.replace(/https?:\/\/\S+/g, (url) => siteOf(url) ?? url);
 
