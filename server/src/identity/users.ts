@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { InstallRequest, Registration } from '@multitool/contract';
+import type { InferResult } from 'kysely';
 import { selectWallets } from '../credits/wallet-store.ts';
 import type { WalletRow } from '../credits/wallet.ts';
 import type { Database } from '../db/database.ts';
@@ -35,14 +36,22 @@ export async function register(
   return { token, anonUserId: user.id };
 }
 
-export async function findUserByToken(db: Database, token: string): Promise<User | undefined> {
-  const row = await selectWallets(db)
+/** Every request runs this query, so it is built once. */
+export function userFinder(db: Database): (token: string) => Promise<User | undefined> {
+  const query = selectWallets(db)
     .innerJoin('users', 'users.walletId', 'wallets.id')
     .select(['users.id as userId', 'locale'])
-    .where('tokenHash', '=', hash('sha256', token))
+    .where('tokenHash', '=', '')
     .modifyEnd(PREPARED)
-    .executeTakeFirst();
-  return row && { id: row.userId, locale: row.locale, wallet: row };
+    .compile();
+
+  return async (token) => {
+    const parameters = [hash('sha256', token)];
+    const [row] = (
+      await db.executeQuery<InferResult<typeof query>[number]>({ ...query, parameters })
+    ).rows;
+    return row && { id: row.userId, locale: row.locale, wallet: row };
+  };
 }
 
 /**

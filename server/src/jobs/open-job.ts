@@ -6,11 +6,18 @@ import type { Database } from '../db/database.ts';
 import { PREPARED } from '../db/prepared.ts';
 import type { Services } from '../services.ts';
 import { admitJob, countSandboxSpend } from './job-limits.ts';
-import { JOB_COLUMNS, noSuchJob, toJson, type JobRow } from './job-rows.ts';
+import { noSuchJob, toJson, type JobRow } from './job-rows.ts';
 import { leaseFrom } from './lease.ts';
 
 const UNIQUE_VIOLATION = '23505';
-const RETURNED = sql.join(JOB_COLUMNS.map((column) => sql.ref(column)));
+const NOTHING_YET = {
+  stage: null,
+  output: null,
+  cutOff: false,
+  errorCode: null,
+  refundedCredits: 0,
+  finishedAt: null,
+};
 
 interface NewJob extends Pick<JobRow, 'id' | 'userId' | 'tool' | 'language' | 'costCredits'> {
   /** A running job is leased to the caller, who must renew the lease or end the job. */
@@ -51,22 +58,29 @@ export async function openJobFrom(
 }
 
 /** Writes nothing, and returns nothing, if the wallet has changed since it was read. */
-async function chargeAndStore(db: Database, wallet: Wallet, job: NewJob) {
-  const reservation = spend(wallet, job.costCredits, job);
+async function chargeAndStore(
+  db: Database,
+  wallet: Wallet,
+  job: NewJob,
+): Promise<JobRow | undefined> {
+  const { userId, tool, status, language, costCredits, deadlineAt = null } = job;
+  const reservation = spend(wallet, costCredits, job);
   const leaseExpiresAt = job.status === 'running' ? leaseFrom(wallet.now) : null;
-  const statement = sql<JobRow>`
+  const statement = sql<{ id: string }>`
     ${savingWallet(wallet)}
     insert into jobs (
       id, user_id, tool, status, language, input,
       cost_credits, reservation, lease_expires_at, deadline_at, created_at
     )
     select
-      ${job.id}, ${job.userId}, ${job.tool}, ${job.status}, ${job.language}, ${toJson(job.input)},
-      ${job.costCredits}, ${reservation}, ${leaseExpiresAt}, ${job.deadlineAt}, ${wallet.now}
+      ${job.id}, ${userId}, ${tool}, ${status}, ${language}, ${toJson(job.input)},
+      ${costCredits}, ${reservation}, ${leaseExpiresAt}, ${deadlineAt}, ${wallet.now}
     from saved
-    returning ${RETURNED} ${PREPARED}`;
+    returning id ${PREPARED}`;
   try {
-    return (await statement.execute(db)).rows[0];
+    const [stored] = (await statement.execute(db)).rows;
+    const given = { userId, tool, status, language, costCredits, deadlineAt };
+    return stored && { ...NOTHING_YET, ...given, id: stored.id, createdAt: wallet.now };
   } catch (error) {
     throw (error as NodeJS.ErrnoException).code === UNIQUE_VIOLATION ? noSuchJob() : error;
   }

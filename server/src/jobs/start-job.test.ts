@@ -149,3 +149,12 @@ test.each([
 
   expect((await text.nextCall()).request.instructions).toContain(rule);
 });
+
+test('a new job is answered with what was stored', async () => {
+  server.useModels({ text: heldText() });
+  const user = await server.subscriber();
+
+  const { body: job } = await user.putJob('chat', question(), randomUUID().toUpperCase());
+
+  expect(job).toEqual(await user.job(job.id));
+});
