@@ -1,7 +1,16 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import '@shopify/flash-list/jestSetup';
 import 'expo-router/testing-library';
 import { getLocales } from 'expo-localization';
+
+// The query cache tidies up after five minutes, which Jest would otherwise wait for.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout,
+  clearInterval,
+});
 
 configure({ asyncUtilTimeout: 15_000 });
 
