@@ -1,9 +1,9 @@
 import { LIMITS, ReportReason } from '@multitool/contract';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useJobTracker } from '../../jobs/tracker.ts';
+import { discardDraft, draft, useDraft } from '../../storage/drafts.ts';
 import { reportStatusOf } from '../../storage/reports.ts';
 import { useStorage } from '../../storage/storage.ts';
 import { useLocalQuery } from '../../storage/use-local-query.ts';
@@ -16,19 +16,22 @@ import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/theme.ts';
 import { fileReport } from './file-report.ts';
 
+const BLANK: { reason: ReportReason | null; comment: string } = { reason: null, comment: '' };
+
 export function ReportSheet() {
   const { t } = useTranslation();
   const storage = useStorage();
   const tracker = useJobTracker();
   const { jobId, itemId } = useLocalSearchParams<{ jobId: string; itemId: string }>();
   const status = useLocalQuery(['report', jobId], (sql) => reportStatusOf(sql, jobId));
-  const [reason, setReason] = useState<ReportReason>();
-  const [comment, setComment] = useState('');
+  const kept = draft(`${itemId}/report-${jobId}`, BLANK);
+  const [{ reason, comment }, update] = useDraft(kept);
 
   async function submit() {
     if (!reason) return;
     await fileReport(storage, { jobId, itemId, reason, comment });
     void tracker.sendOutbox();
+    await discardDraft(storage, kept);
   }
 
   if (status) {
@@ -49,14 +52,14 @@ export function ReportSheet() {
             aria-checked={option === reason}
             highlighted={option === reason}
             label={t(`report.reasons.${option}`)}
-            onPress={() => setReason(option)}
+            onPress={() => update({ reason: option })}
           />
         ))}
       </View>
       <TextField
         label={t('report.comment')}
         value={comment}
-        onChangeText={setComment}
+        onChangeText={(text) => update({ comment: text })}
         maxCharacters={LIMITS.reportCommentCharacters}
       />
       <Text variant="caption" color="muted">

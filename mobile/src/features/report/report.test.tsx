@@ -54,3 +54,13 @@ test('History shows the badge', async () => {
 
   expect(await screen.findByRole('button', { name: /Tell a joke.*Reported/ })).toBeOnTheScreen();
 });
+
+test('a comment is still there after the sheet is closed by mistake', async () => {
+  await reporting({ online: true });
+  await type('Comment (optional)', 'Not for children');
+
+  await tap('Close');
+  await tap('Report');
+
+  expect(await screen.findByDisplayValue('Not for children')).toBeOnTheScreen();
+});
