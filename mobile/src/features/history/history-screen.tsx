@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns/isSameDay';
 import History from 'lucide-react-native/icons/history';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDeleting } from '../../results/use-deleting.ts';
@@ -30,6 +30,12 @@ export function HistoryScreen() {
   // The last item of the chosen tool may have been deleted.
   const filter = { ...wanted, tool: tools?.find((tool) => tool === wanted.tool) ?? null };
   const { entries, loadMore } = useHistory(filter);
+  const list = useRef<FlashListRef<HistoryEntry>>(null);
+
+  function changeFilter(next: HistoryFilter) {
+    setWanted(next);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   if (!tools || !entries) return <TabScreen title={t('history.title')} />;
   if (tools.length === 0) {
@@ -51,8 +57,9 @@ export function HistoryScreen() {
         <Button small kind="plain" label={t('history.clearAll.action')} onPress={confirmClearAll} />
       }
     >
-      <Filters tools={tools} filter={filter} onChange={setWanted} />
+      <Filters tools={tools} filter={filter} onChange={changeFilter} />
       <FlashList
+        ref={list}
         data={entries}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item, index }) => {
