@@ -63,5 +63,5 @@ test('a failed request is reported with the place where it failed', async () => 
   });
 
   const [{ stacktrace }] = errors()[0].exception.values;
-  expect(stacktrace.frames.at(-1).function).toBe('refuse');
+  expect(stacktrace.frames.at(-1).function).toBe('storeFile');
 });
