@@ -36,3 +36,8 @@ export function searchForm(text: string): string {
     .normalize('NFC')
     .trim();
 }
+
+/** A GLOB pattern that finds the query anywhere, with its own wildcards taken literally. */
+export function containsPattern(query: string): string {
+  return `*${searchForm(query).replace(/[*?[]/g, '[$&]')}*`;
+}
