@@ -1,11 +1,20 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon, type Glyph } from './icon.tsx';
 import { Text } from './text.tsx';
 import { space, type ColorName } from './theme.ts';
 import { Touchable, type Action } from './touchable.tsx';
+
+export const ROW_STYLE: ViewStyle = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: space.md,
+  minHeight: 52,
+  paddingHorizontal: space.lg,
+  paddingVertical: space.sm,
+};
 
 interface RowProps {
   title: string;
@@ -35,7 +44,7 @@ function RowContent({ title, detail, icon, color, children }: RowProps) {
 
 export function Row(props: RowProps) {
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={ROW_STYLE}>
       <RowContent {...props} />
     </View>
   );
@@ -46,7 +55,7 @@ type ActionRowProps = RowProps & { onPress: Action; disabled?: boolean };
 /** A row that does something. */
 export function ActionRow({ onPress, disabled, ...props }: ActionRowProps) {
   return (
-    <Touchable onPress={onPress} disabled={disabled} style={styles.row}>
+    <Touchable onPress={onPress} disabled={disabled} style={ROW_STYLE}>
       <RowContent {...props} />
     </Touchable>
   );
@@ -68,20 +77,12 @@ export function ChoiceRow({
   ...props
 }: RowProps & { chosen: boolean; onPress: Action }) {
   return (
-    <Touchable role="radio" aria-checked={chosen} onPress={onPress} style={styles.row}>
+    <Touchable role="radio" aria-checked={chosen} onPress={onPress} style={ROW_STYLE}>
       <RowContent {...props}>{chosen && <Icon glyph={Check} color="accent" />}</RowContent>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: 52,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-  },
   words: { flex: 1 },
 });

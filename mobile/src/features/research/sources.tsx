@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../ui/badge.tsx';
 import { RowGroup } from '../../ui/card.tsx';
 import { Icon } from '../../ui/icon.tsx';
+import { ROW_STYLE } from '../../ui/row.tsx';
 import { Section } from '../../ui/section.tsx';
 import { ContentText, Text } from '../../ui/text.tsx';
 import { space } from '../../ui/theme.ts';
@@ -35,7 +36,7 @@ function SourceRow({ citation, onOpen }: { citation: Citation; onOpen: OnOpen })
       role="link"
       aria-label={t('research.source', { position: index, title })}
       onPress={() => onOpen(citation)}
-      style={styles.row}
+      style={ROW_STYLE}
     >
       {/* In the digits of its mark in the text, whatever the app's are. */}
       <View style={styles.number}>
@@ -55,14 +56,6 @@ function SourceRow({ citation, onOpen }: { citation: Citation; onOpen: OnOpen })
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: 52,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-  },
   number: { minWidth: space.xxl },
   words: { flex: 1 },
 });
