@@ -23,7 +23,7 @@ function citationMark(state: StateInline, silent: boolean): boolean {
 
 /**
  * Ends a quote at its first line with no `>`. CommonMark lets a quote run on, but looking ahead for
- * that takes the library quadratic time: half a minute for 100,000 characters.
+ * that takes the library quadratic time.
  */
 function endOfQuote(state: StateBlock, _line: number, _end: number, silent: boolean): boolean {
   return silent && state.parentType === 'blockquote';
