@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import type { Size } from '../../device/redraw-photo.ts';
-import { OVERLAY } from '../../results/pictures/overlay.tsx';
+import { OVERLAY, STAGE_STYLE } from '../../results/pictures/overlay.tsx';
 import { UNMIRRORED } from '../../ui/direction.ts';
 
 /** A white outline, with everything around it in shade. */
@@ -18,19 +18,9 @@ export function Stage({ children }: { children: (size: Size) => ReactNode }) {
   return (
     <View
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      style={[styles.stage, UNMIRRORED]}
+      style={[STAGE_STYLE, UNMIRRORED]}
     >
       {children(size)}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  stage: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    backgroundColor: OVERLAY.ground,
-  },
-});

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Glyph } from '../../ui/icon.tsx';
 import { Text } from '../../ui/text.tsx';
 import { radius, space } from '../../ui/theme.ts';
@@ -6,6 +6,15 @@ import { Touchable, type TouchableProps } from '../../ui/touchable.tsx';
 
 /** What lies over a picture is white on a dark shade in both themes. */
 export const OVERLAY = { ink: '#FFFFFF', shade: 'rgba(0, 0, 0, 0.6)', ground: '#000000' };
+
+/** The dark area that a picture or the camera is centred in. */
+export const STAGE_STYLE: ViewStyle = {
+  flex: 1,
+  alignItems: 'center',
+  justifyContent: 'center',
+  overflow: 'hidden',
+  backgroundColor: OVERLAY.ground,
+};
 
 type OverlayButtonProps = TouchableProps & { icon: Glyph; label: string; large?: boolean };
 

@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Photo } from '../../jobs/tools/pictures.ts';
 import { space } from '../../ui/theme.ts';
 import { fitWithin } from './fit.ts';
-import { OVERLAY, OverlayButton } from './overlay.tsx';
+import { OverlayButton, STAGE_STYLE } from './overlay.tsx';
 import { Picture } from './picture.tsx';
 import { useZoom } from './use-zoom.ts';
 
@@ -32,7 +32,7 @@ export function PictureViewer({ photo, onClose }: { photo: Photo; onClose: () =>
       {/* On Android a modal is a window of its own, outside the app's root view. */}
       <GestureHandlerRootView>
         <GestureDetector gesture={zoom.gesture}>
-          <View collapsable={false} style={styles.stage}>
+          <View collapsable={false} style={STAGE_STYLE}>
             <Animated.View style={zoom.style}>
               <Picture path={photo.path} allowDownscaling={false} style={size} />
             </Animated.View>
@@ -51,13 +51,6 @@ export function PictureViewer({ photo, onClose }: { photo: Photo; onClose: () =>
 }
 
 const styles = StyleSheet.create({
-  stage: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    backgroundColor: OVERLAY.ground,
-  },
   bar: {
     position: 'absolute',
     start: 0,
