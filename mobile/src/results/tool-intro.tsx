@@ -7,7 +7,7 @@ type PromptedTool = Exclude<JobTool, 'solve' | 'tts' | 'transcribe'>;
 
 const EXAMPLES = ['first', 'second', 'third'] as const;
 
-export function ToolIntro({ tool }: { tool: PromptedTool | 'solve' }) {
+export function ToolIntro({ tool }: { tool: PromptedTool | 'solve' | 'interpret' }) {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -18,13 +18,17 @@ export function ToolIntro({ tool }: { tool: PromptedTool | 'solve' }) {
   );
 }
 
+export function useExamples(tool: PromptedTool | 'voice'): string[] {
+  const { t } = useTranslation();
+  return EXAMPLES.map((key) => t(`${tool}.examples.${key}`));
+}
+
 interface ToolExamplesProps {
   tool: PromptedTool;
   onPick: (text: string, index: number) => void;
 }
 
 export function ToolExamples({ tool, onPick }: ToolExamplesProps) {
-  const { t } = useTranslation();
-  const examples = EXAMPLES.map((key): string => t(`${tool}.examples.${key}`));
+  const examples = useExamples(tool);
   return <Examples examples={examples} onPick={(text) => onPick(text, examples.indexOf(text))} />;
 }

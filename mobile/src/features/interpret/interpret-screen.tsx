@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { StartFooter } from '../../results/calls/call-buttons.tsx';
 import { EndedCall } from '../../results/calls/ended-call.tsx';
 import { useCall } from '../../results/calls/use-call.ts';
+import { ToolIntro } from '../../results/tool-intro.tsx';
 import { ToolScreen } from '../../results/tool-screen.tsx';
 import { RowGroup } from '../../ui/card.tsx';
-import { EmptyState } from '../../ui/empty-state.tsx';
 import { ActionRow } from '../../ui/row.tsx';
 import { ScrollColumn } from '../../ui/screen.tsx';
 import { Section } from '../../ui/section.tsx';
-import { TOOL_LOOK } from '../../ui/tool-look.ts';
 import { InterpretCall } from './interpret-call.tsx';
 import { LanguagePickers } from './language-pickers.tsx';
 import { useLanguages } from './use-languages.ts';
@@ -24,11 +23,7 @@ function Welcome() {
   return (
     <ScrollColumn>
       <View style={styles.middle}>
-        <EmptyState
-          {...TOOL_LOOK.interpret}
-          title={t('interpret.intro.title')}
-          detail={t('interpret.intro.detail')}
-        />
+        <ToolIntro tool="interpret" />
       </View>
       <Section title={t('common.examples')}>
         <RowGroup>

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { StartFooter } from '../../results/calls/call-buttons.tsx';
 import { EndedCall } from '../../results/calls/ended-call.tsx';
 import { useCall } from '../../results/calls/use-call.ts';
+import { useExamples } from '../../results/tool-intro.tsx';
 import { ToolScreen } from '../../results/tool-screen.tsx';
 import { RowGroup } from '../../ui/card.tsx';
 import { ChoiceRow } from '../../ui/row.tsx';
@@ -14,8 +15,6 @@ import { space } from '../../ui/theme.ts';
 import { Orb } from './orb.tsx';
 import { VoiceCall } from './voice-call.tsx';
 
-const EXAMPLES = ['first', 'second', 'third'] as const;
-
 interface WelcomeProps {
   opening: string | undefined;
   onChoose: (opening: string | undefined) => void;
@@ -24,7 +23,7 @@ interface WelcomeProps {
 function Welcome({ opening, onChoose }: WelcomeProps) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const examples = EXAMPLES.map((example) => t(`voice.examples.${example}`));
+  const examples = useExamples('voice');
   return (
     <ScrollColumn>
       <View style={styles.intro}>
