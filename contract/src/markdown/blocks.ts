@@ -87,6 +87,9 @@ function cellFrom({ token, inlines }: Branch): Cell {
 
 /** A cell has no way to start a new line but `<br>`. */
 function withLineBreaks(inline: Inline): Inline[] {
+  if ('children' in inline) {
+    return [{ ...inline, children: inline.children.flatMap(withLineBreaks) }];
+  }
   if (inline.type !== 'text') return [inline];
   return inline.text
     .split(/<br ?\/?>/i)

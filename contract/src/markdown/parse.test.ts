@@ -31,6 +31,28 @@ test.each(['https://example.org/a', 'http://example.org/', 'mailto:a@example.org
   },
 );
 
+test.each([
+  ['https://example.org에서 확인하세요', 'https://example.org'],
+  ['https://example.org/guideをご覧ください', 'https://example.org/guide'],
+  ['https://example.org/wiki/お茶', 'https://example.org/wiki/お茶'],
+])('the address in %s is %s', (markdown, address) => {
+  expect(inlinesOf(markdown)[0].url).toBe(encodeURI(address));
+});
+
+test.each(['2*3*4', '(a+b)*(c+d)*(e+f)', 'Lehrer*innen und Schüler*innen'])(
+  'the stars in %s are no emphasis',
+  (markdown) => {
+    expect(inlinesOf(markdown)).toEqual([text(markdown)]);
+  },
+);
+
+test.each(['[Datum]: 12.03.2027', '[田中]: こんにちは。'])(
+  '%s is shown, since it defines no link',
+  (line) => {
+    expect(parseMarkdown(line)).toEqual([{ type: 'paragraph', children: [text(line)] }]);
+  },
+);
+
 test('an image is a link to itself', () => {
   expect(inlinesOf('![A *red* chart](https://example.org/c.png)')).toEqual([
     { type: 'link', url: 'https://example.org/c.png', children: [text('A red chart')] },

@@ -2,12 +2,14 @@ import markdownIt, { type StateBlock, type StateInline } from 'markdown-it';
 import cjkFriendlyEmphasis from 'markdown-it-cjk-friendly';
 import type { Citation } from '../tools/writing.ts';
 import { blocksFrom } from './blocks.ts';
+import { linkRules } from './link-rules.ts';
 import { isSafeLink } from './links.ts';
 import { mathsRules } from './maths-rules.ts';
 import type { Block } from './tree.ts';
 
 // An address that the model wrote after the mark gives way to the source that was retrieved.
 const CITATION_MARK = /\[(\d{1,3})\](\(https?:[^\s()]*\))?/y;
+const STAR_INSIDE_WORD = /^[a-z\d)]\*[a-z\d(]$/i;
 
 function citationMark(state: StateInline, silent: boolean): boolean {
   // A silent call is looking for the end of a link's label, where a mark is plain text.
@@ -29,11 +31,21 @@ function endOfQuote(state: StateBlock, _line: number, _end: number, silent: bool
   return silent && state.parentType === 'blockquote';
 }
 
-const parser = markdownIt({ html: false, linkify: true }).use(cjkFriendlyEmphasis).use(mathsRules);
+/** A lone star inside a word or a sum is meant, as in `Lehrer*innen` and `2*3*4`. */
+function starInsideWord(state: StateInline, silent: boolean): boolean {
+  if (!STAR_INSIDE_WORD.test(state.src.slice(state.pos - 1, state.pos + 2))) return false;
+  if (!silent) state.pending += '*';
+  state.pos += 1;
+  return true;
+}
+
+const parser = markdownIt({ html: false, linkify: true })
+  .use(cjkFriendlyEmphasis)
+  .use(linkRules)
+  .use(mathsRules);
 parser.inline.ruler.before('link', 'citation', citationMark);
+parser.inline.ruler.before('emphasis', 'star_inside_word', starInsideWord);
 parser.block.ruler.push('end_of_quote', endOfQuote, { alt: ['blockquote'] });
-// Every link is parsed, so that an unsafe one can be reduced to its label.
-parser.validateLink = () => true;
 
 /** Reads a model's Markdown. A mark such as `[1]` is a citation only if it has a source. */
 export function parseMarkdown(markdown: string, citations: readonly Citation[] = []): Block[] {

@@ -24,7 +24,12 @@ test('a table is spoken row by row', () => {
 });
 
 test.each([
-  [String.raw`$x = \frac{-b \pm \sqrt{b^2-4ac}}{2a}$`, 'x = (-b ± √(b²-4ac))/2a'],
+  [String.raw`$x = \frac{-b \pm \sqrt{b^{2}-4ac}}{2a}$`, 'x = (-b ± √(b²-4ac))/(2a)'],
+  [String.raw`$2\frac{1}{2}$`, '2 1/2'],
+  [String.raw`$\frac12\frac34$`, '1/2 3/4'],
+  [String.raw`$\frac{\frac{1}{2}}{3}$`, '(1/2)/3'],
+  [String.raw`$\sqrt[3]{8}x$`, '³√8 x'],
+  [String.raw`$\binom{5}{2}$`, 'binom 5 2'],
   [String.raw`\(\int_0^2 3t^2\,dt = 8\)`, '∫₀² 3t² dt = 8'],
   [String.raw`$\sin\theta \le 90^\circ$`, 'sin theta ≤ 90°'],
   [String.raw`$$5\text{ kg} \times 10\%$$`, '5 kg × 10%'],

@@ -59,6 +59,12 @@ describe('maths', () => {
       '⟨Paragraph So⟩⟨LatexMathDisplay (x-2)(x-3) = x^2-5x+6⟩',
     );
   });
+
+  test('a wide formula in a bold answer gets a line of its own too', () => {
+    expect(drawn('**So $(x-2)(x-3) = x^2-5x+6$**', { fontScale: 2 })).toContain(
+      '⟨LatexMathDisplay',
+    );
+  });
 });
 
 describe('text', () => {
@@ -116,8 +122,8 @@ describe('tables', () => {
     expect(drawn('| Tea |\n|---|\n| hot<br>cold |')).toContain('⟨TableCell hot\ncold⟩');
   });
 
-  test('a bar in the code of a cell has no backslash', () => {
-    expect(drawn('| Or |\n|---|\n| `a\\|b` |')).toContain('⟨TableCell ⟨Code a⟩|⟨Code b⟩⟩');
+  test.each(['`a\\|b`', '**`a\\|b`**'])('the bar in a cell of %s has no backslash', (cell) => {
+    expect(drawn(`| Or |\n|---|\n| ${cell} |`)).toContain('⟨Code a⟩|⟨Code b⟩');
   });
 });
 

@@ -98,6 +98,7 @@ function chipOf(citation: Citation, direction: Direction): Inline[] {
 /** In a cell, the native parser knows no `<br>`, and shows the backslash of a bar inside code. */
 function forCell(inline: Inline): Inline[] {
   if (inline.type === 'break') return [{ type: 'text', text: '\n' }];
+  if ('children' in inline) return [{ ...inline, children: inline.children.flatMap(forCell) }];
   if (inline.type !== 'code') return [inline];
   const pieces = inline.text.split(/(\|+)/).filter(Boolean);
   return pieces.map((text) => ({ type: text.startsWith('|') ? 'text' : 'code', text }));

@@ -26,6 +26,10 @@ test.each([
   '```\ncode\n```',
   'It raised $5m last year, and',
   String.raw`So \(a*b_1\) and $x_1 * 2$ give`,
+  'Write `echo $name;` to print it',
+  'The shell keeps its id in `$$`, so',
+  '- Match it with `\\(`\n- Then',
+  'So 2 ** 3 is eight',
   '```sh\necho $name **',
 ])('%j is shown whole', (arrived) => {
   expect(tidyUnfinished(arrived)).toBe(arrived);

@@ -14,16 +14,23 @@ const FORMULA_CHARACTERS_ON_A_LINE = 32;
  * clips a wide formula, and it draws no table there at all.
  */
 export function liftWideBlocks(blocks: Block[], fontScale: number): Block[] {
-  const displayIfWide = (inline: Inline): Inline =>
-    inline.type === 'maths' &&
-    textOfInlines([inline]).length * fontScale > FORMULA_CHARACTERS_ON_A_LINE
-      ? { ...inline, display: true }
-      : inline;
+  function holdsWideFormula(inline: Inline): boolean {
+    if ('children' in inline) return inline.children.some(holdsWideFormula);
+    if (inline.type !== 'maths') return false;
+    return textOfInlines([inline]).length * fontScale > FORMULA_CHARACTERS_ON_A_LINE;
+  }
+
+  function displayIfWide(inline: Inline): Inline[] {
+    if (inline.type === 'link' || !holdsWideFormula(inline)) return [inline];
+    if (inline.type === 'maths') return [{ ...inline, display: true }];
+    // Bold or italics cannot span two blocks, so they give way.
+    return 'children' in inline ? inline.children.flatMap(displayIfWide) : [inline];
+  }
 
   const lift = (block: Block): Block[] => {
     switch (block.type) {
       case 'paragraph':
-        return paragraphsFrom(block.children.map(displayIfWide));
+        return paragraphsFrom(block.children.flatMap(displayIfWide));
       case 'quote': {
         const inside = block.blocks.flatMap(lift);
         return inside.some(({ type }) => type === 'maths')
@@ -47,7 +54,8 @@ const holdsWideBlock = ({ blocks }: ListItem) =>
 /** A list as plain paragraphs, each item led by its marker. */
 function unindented({ start, items }: List): Block[] {
   return items.flatMap(({ checked, blocks }, index): Block[] => {
-    const bullet = checked === undefined ? '•' : checked ? '☑' : '☐';
+    const box = checked ? '☑' : '☐';
+    const bullet = checked === undefined ? '•' : box;
     const text = start === undefined ? bullet : `${start + index}.`;
     const marker: Inline = { type: 'strong', children: [{ type: 'text', text }] };
     const [first, ...rest] = blocks;
