@@ -1,10 +1,5 @@
 export type Direction = 'ltr' | 'rtl';
 
-interface Phrase {
-  text: string;
-  direction: Direction;
-}
-
 const ADDRESS = /https?:\/\/\S+/g;
 // Japanese and Chinese have no spaces, so two of their characters count as a word.
 const WORD = /[\u3040-\u9FFF]{1,2}|\p{L}[\p{L}\p{M}]*/gu;
@@ -22,22 +17,4 @@ export function directionOf(text: string, surroundings: Direction = 'ltr'): Dire
   if (!words) return surroundings;
   const share = words.filter((word) => RIGHT_TO_LEFT_LETTER.test(word)).length / words.length;
   return share >= SHARE_THAT_READS_RIGHT_TO_LEFT[surroundings] ? 'rtl' : 'ltr';
-}
-
-/**
- * Cuts a line into phrases of one direction each. Spaces, digits and signs go with the line, unless
- * they lie between two words of the other direction.
- */
-export function splitByDirection(text: string, line: Direction): Phrase[] {
-  const parts = text.split(/(\p{L}[\p{L}\p{M}\d]*)/u);
-  const directionAt = (index: number) => directionOf(parts[index] ?? '', line);
-  const phrases: Phrase[] = [];
-  for (const [index, part] of parts.entries()) {
-    const joinsTwoWords = index % 2 === 0 && directionAt(index - 1) === directionAt(index + 1);
-    const direction = directionAt(joinsTwoWords ? index - 1 : index);
-    const last = phrases.at(-1);
-    if (last?.direction === direction) last.text += part;
-    else if (part) phrases.push({ text: part, direction });
-  }
-  return phrases;
 }

@@ -6,7 +6,8 @@ const IS_IOS = '(-webkit-touch-callout: none)';
 // Temml marks these with classes, since Android's web view draws no MathML enclosures.
 const MATHS_CSS = `
 math { font-family: 'STIX Two Math', math; font-size: 1.1em; direction: ltr; unicode-bidi: isolate; }
-.formula { display: flex; justify-content: center; margin: 0.9em 0; break-inside: avoid; }
+.formula { display: flex; margin: 0.9em 0; break-inside: avoid; }
+.formula > * { margin-inline: auto; }
 .tml-left { text-align: -webkit-left; }
 .tml-right { text-align: -webkit-right; }
 .tml-prime { font-feature-settings: 'ss04'; }

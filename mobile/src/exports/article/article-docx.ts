@@ -1,4 +1,3 @@
-import { directionOfBlocks } from '@multitool/contract/markdown';
 import {
   AlignmentType,
   Document,
@@ -24,8 +23,6 @@ function pageNumbers(): Footer {
 }
 
 export async function articleDocx(article: Article, paper: Paper): Promise<Uint8Array> {
-  const { blocks, direction } = contentOf(article);
-
   // Each list has a numbering of its own, or Word would count on from the list before it.
   const lists: { reference: string; levels: ILevelsOptions[] }[] = [];
   const addList = (start: number | undefined) => {
@@ -34,13 +31,8 @@ export async function articleDocx(article: Article, paper: Paper): Promise<Uint8
     return reference;
   };
   const textWidth = paper.width - 2 * paper.margin;
-  const children = blocks.flatMap((block) =>
-    docxBlock(block, {
-      direction: directionOfBlocks([block], direction),
-      depth: 0,
-      textWidth,
-      addList,
-    }),
+  const children = contentOf(article).parts.flatMap(({ block, direction }) =>
+    docxBlock(block, { direction, depth: 0, textWidth, addList }),
   );
 
   const margin = twips(paper.margin);

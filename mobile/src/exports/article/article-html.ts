@@ -1,6 +1,5 @@
 import type { Direction } from '@multitool/contract';
 import {
-  directionOfBlocks,
   directionOfInlines,
   type Block,
   type Cell,
@@ -8,24 +7,24 @@ import {
   type List,
   type Table,
 } from '@multitool/contract/markdown';
-import temml from 'temml';
 import { escapeHtml, htmlPage } from '../html.ts';
 import { nonLatinLanguageOf } from '../script.ts';
 import { articleCss } from './article-css.ts';
 import { contentOf, type Article, type Paper } from './article.ts';
+import { codeHtml, formulaHtml } from './formula-html.ts';
 
 const STYLE_TAGS = { strong: 'strong', emphasis: 'em', strike: 's' };
 
 /** The page that is printed as an article's PDF. */
 export function articleHtml(article: Article, paper: Paper): string {
-  const { blocks, direction } = contentOf(article);
+  const { parts, direction } = contentOf(article);
   return htmlPage({
     title: article.title,
     direction,
     language: nonLatinLanguageOf(article.text),
     viewportWidth: paper.width,
     css: articleCss(paper),
-    body: blocks.map((block) => blockHtml(block, directionOfBlocks([block], direction))).join('\n'),
+    body: parts.map((part) => blockHtml(part.block, part.direction)).join('\n'),
   });
 }
 
@@ -99,14 +98,4 @@ function inlineHtml(inline: Inline): string {
   }
 }
 
-const codeHtml = (code: string) => `<code dir="ltr">${escapeHtml(code)}</code>`;
 const linkHtml = (url: string, label: string) => `<a href="${escapeHtml(url)}">${label}</a>`;
-
-/** MathML, which the web view typesets with no script. A faulty formula shows its source. */
-function formulaHtml(tex: string, options: { displayMode: boolean }): string {
-  try {
-    return temml.renderToString(tex, { ...options, throwOnError: true });
-  } catch {
-    return codeHtml(tex);
-  }
-}

@@ -1,4 +1,4 @@
-import type { Citation, Direction } from '@multitool/contract';
+import { directionOf, type Citation, type Direction } from '@multitool/contract';
 import {
   directionOfBlocks,
   isSafeLink,
@@ -7,7 +7,6 @@ import {
   writeMarkdown,
   type Block,
   type Inline,
-  type List,
   type ListItem,
 } from '@multitool/contract/markdown';
 import { printable } from '../printable.ts';
@@ -18,6 +17,7 @@ export interface Article {
   title: string;
   /** Markdown. */
   text: string;
+  /** The citations are in the order of their numbers, from 1. */
   sources?: { heading: string; citations: readonly Citation[] };
 }
 
@@ -36,43 +36,40 @@ export function paperFor(region: string | null): Paper {
     : { width: 595, height: 842, margin: 64 };
 }
 
+interface Part {
+  block: Block;
+  direction: Direction;
+}
+
 const text = (words: string): Inline => ({ type: 'text', text: printable(words) });
 
 function sourceItem({ title, url }: Citation): ListItem {
   const site = siteOfSource({ title, url });
-  const name = title.trim() || site;
-  const link: Inline = { type: 'link', url, children: [text(name)] };
-  const children = name === site ? [link] : [link, text(` · ${site}`)];
+  const name = text(title);
+  const link: Inline = isSafeLink(url) ? { type: 'link', url, children: [name] } : name;
+  const children = title === site ? [link] : [link, text(` · ${site}`)];
   return { blocks: [{ type: 'paragraph', children }] };
 }
 
-/** A gap in the numbers starts a new list, so that each source keeps the number of its marks. */
-function sourceLists(citations: readonly Citation[]): List[] {
-  const lists: List[] = [];
-  for (const [position, citation] of citations.entries()) {
-    const followsOn = citations[position - 1]?.index === citation.index - 1;
-    if (!followsOn) lists.push({ type: 'list', start: citation.index, items: [] });
-    lists.at(-1)?.items.push(sourceItem(citation));
-  }
-  return lists;
-}
-
-function sourcesSection({ sources }: Article): Block[] {
-  const citations = sources?.citations.filter(({ url }) => isSafeLink(url)) ?? [];
-  if (!sources || citations.length === 0) return [];
+/** The list takes its heading's direction, since sources go by the Latin names of their sites. */
+function sourcesSection({ sources }: Article): Part[] {
+  if (!sources) return [];
+  const direction = directionOf(sources.heading);
   return [
-    { type: 'heading', level: 2, children: [text(sources.heading)] },
-    ...sourceLists(citations),
+    { direction, block: { type: 'heading', level: 2, children: [text(sources.heading)] } },
+    { direction, block: { type: 'list', start: 1, items: sources.citations.map(sourceItem) } },
   ];
 }
 
 /** What every format of an article shows: its text, then its sources. */
-export function contentOf(article: Article): { blocks: Block[]; direction: Direction } {
-  const body = parseMarkdown(printable(article.text), article.sources?.citations);
-  return { blocks: [...body, ...sourcesSection(article)], direction: directionOfBlocks(body) };
+export function contentOf(article: Article): { parts: Part[]; direction: Direction } {
+  const blocks = parseMarkdown(printable(article.text), article.sources?.citations);
+  const direction = directionOfBlocks(blocks);
+  const body = blocks.map((block) => ({ block, direction: directionOfBlocks([block], direction) }));
+  return { parts: [...body, ...sourcesSection(article)], direction };
 }
 
 /** Written afresh from the tree, so that no viewer of the file finds HTML or an image to load. */
 export function articleMarkdown(article: Article): string {
-  return `${writeMarkdown(contentOf(article).blocks)}\n`;
+  return `${writeMarkdown(contentOf(article).parts.map(({ block }) => block))}\n`;
 }

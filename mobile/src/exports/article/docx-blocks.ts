@@ -1,7 +1,8 @@
 import type { Direction } from '@multitool/contract';
 import type { Block, List } from '@multitool/contract/markdown';
 import { AlignmentType, Paragraph, TextRun, type IParagraphOptions, type Table } from 'docx';
-import { equationOf, runsOf } from './docx-runs.ts';
+import { equationOf } from './docx-equation.ts';
+import { runsOf } from './docx-runs.ts';
 import { DEEPEST_LEVEL, indentOf, THIN_LINE } from './docx-styles.ts';
 import { docxTable } from './docx-table.ts';
 

@@ -6,7 +6,6 @@ import {
   type Table as TableBlock,
 } from '@multitool/contract/markdown';
 import {
-  AlignmentType,
   Paragraph,
   Table,
   TableBorders,
@@ -19,8 +18,6 @@ import { INK } from '../ink.ts';
 import { runsOf } from './docx-runs.ts';
 import { THIN_LINE, twips } from './docx-styles.ts';
 
-// In a right-to-left paragraph too, Word reads "right" as the end.
-const ALIGNMENTS = { start: undefined, center: AlignmentType.CENTER, end: AlignmentType.RIGHT };
 const OPPOSITES: Record<Alignment, Alignment> = { start: 'end', center: 'center', end: 'start' };
 
 /** A cell in another script reads in its own direction, but lines up with its column. */
@@ -28,7 +25,7 @@ function paragraphOf({ align, children }: Cell, tableDirection: Direction, forma
   const direction = directionOfInlines(children, tableDirection);
   return new Paragraph({
     style: 'TableText',
-    alignment: ALIGNMENTS[direction === tableDirection ? align : OPPOSITES[align]],
+    alignment: direction === tableDirection ? align : OPPOSITES[align],
     bidirectional: direction === 'rtl',
     children: runsOf(children, direction, format),
   });

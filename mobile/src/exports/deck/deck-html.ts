@@ -36,9 +36,10 @@ const position = ({ x, y, width, height }: Box) =>
 const textStyle = (box: Box, size: number) =>
   `${position(box)}; color: #${box.color}; font-size: ${length(size)}`;
 
-function textHtml(tag: string, { box, size, gap, direction, paragraphs }: FittedText): string {
+function textHtml(tag: string, fitted: FittedText): string {
+  const { box, size, gap, direction, side, paragraphs } = fitted;
   const classes = box.bullets ? `${box.anchor} bullets` : box.anchor;
-  const style = `${textStyle(box, size)}; gap: ${length(gap)}`;
+  const style = `${textStyle(box, size)}; gap: ${length(gap)}; text-align: ${side}`;
   const inside = paragraphs.map((text) => `<${tag}>${escapeHtml(text)}</${tag}>`).join('');
   return `<div class="${classes}" dir="${direction}" style="${style}">${inside}</div>`;
 }

@@ -6,16 +6,27 @@ import { layOutSlide } from './layout.ts';
 const secondSlideOf = async (slide) =>
   partOf(await deckPptx(deckOf({}, slide)), 'ppt/slides/slide2.xml');
 
-test('a slide has a real title, real bullets and its number', async () => {
-  const xml = await secondSlideOf({ title: 'Tides', bullets: ['Moon'] });
-
-  expect(xml).toMatch(/type="title".*Tides.*type="body".*<a:buChar.*Moon.*type="slidenum"/s);
+test.each([
+  ['title', /type="title".*Tides/s],
+  ['bullet', /type="body".*<a:buChar.*Moon/s],
+  ['number', /type="slidenum"/],
+])("a slide's %s is one of PowerPoint's own", async (_, markup) => {
+  expect(await secondSlideOf({ title: 'Tides', bullets: ['Moon'] })).toMatch(markup);
 });
 
 test('speaker notes go with their slide', async () => {
   const file = await deckPptx(deckOf({}, { notes: 'Pause here' }));
 
   expect(await partOf(file, 'ppt/notesSlides/notesSlide2.xml')).toContain('Pause here');
+});
+
+test.each([
+  ['Arabic notes are right to left', 'توقف هنا.', /rtl="1"\/><a:r><a:rPr lang="ar-SA".*توقف هنا/],
+  ['Japanese notes get Japanese shapes', '直します。', /<a:p><a:r><a:rPr lang="ja-JP".*直します/],
+])('%s', async (_, notes, markup) => {
+  const file = await deckPptx(deckOf({}, { notes }));
+
+  expect(await partOf(file, 'ppt/notesSlides/notesSlide2.xml')).toMatch(markup);
 });
 
 test('every script is there as text, in order', async () => {
@@ -28,8 +39,18 @@ test('Arabic bullets are right to left', async () => {
   expect(xml).toMatch(/rtl="1"\s+algn="r"/);
 });
 
-test('a title is literal text, without control characters', async () => {
-  expect(await secondSlideOf({ title: '<b>../a\u0008' })).toContain('<a:t>&lt;b&gt;../a</a:t>');
+test('one Arabic bullet does not mark an English one as Arabic', async () => {
+  const xml = await secondSlideOf({ bullets: ['Say hello', 'مرحبا'] });
+
+  expect(xml).toMatch(/<a:rPr lang="en-US".*Say hello.*<a:rPr lang="ar-SA".*مرحبا/s);
+});
+
+test('a title is literal text', async () => {
+  expect(await secondSlideOf({ title: '<b>../a' })).toContain('<a:t>&lt;b&gt;../a</a:t>');
+});
+
+test('a pasted control character is dropped', async () => {
+  expect(await secondSlideOf({ title: 'Ti\u0008des' })).toContain('<a:t>Tides</a:t>');
 });
 
 test('a crowded slide has the size of type that its preview has', async () => {

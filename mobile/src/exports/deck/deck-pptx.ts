@@ -1,9 +1,11 @@
 import type { Deck, Direction } from '@multitool/contract';
 import PptxGenJS from 'pptxgenjs';
 import { printable } from '../printable.ts';
+import { nonLatinLanguageOf } from '../script.ts';
 import { designsFor, SLIDE, type Box, type Design, type TextBox } from './design.ts';
 import { BULLET_INDENT, LINE_HEIGHT } from './fit.ts';
-import { layOutSlide, scriptOfDeck, titleOfDeck, type FittedText } from './layout.ts';
+import { layOutSlide, scriptOfDeck, startSideOf, titleOfDeck, type FittedText } from './layout.ts';
+import { withNotesMarked } from './pptx-notes.ts';
 
 const inches = (points: number) => points / 72;
 
@@ -14,8 +16,6 @@ const position = ({ x, y, width, height }: Box) => ({
   h: inches(height),
 });
 
-const alignmentOf = (direction: Direction) => (direction === 'rtl' ? 'right' : 'left');
-
 /** Text in placeholders shows in PowerPoint's outline, and a slide added there gets the design. */
 function placeholder(type: 'title' | 'body', box: TextBox, direction: Direction) {
   const options = {
@@ -23,7 +23,7 @@ function placeholder(type: 'title' | 'body', box: TextBox, direction: Direction)
     name: type,
     type,
     margin: 0,
-    align: alignmentOf(direction),
+    align: startSideOf(direction),
     valign: box.anchor,
     color: box.color,
     bold: box.bold,
@@ -53,15 +53,15 @@ function masterOf(design: Design, direction: Direction): PptxGenJS.SlideMasterPr
   };
 }
 
-function paragraphsOf(fitted: FittedText, language: string | undefined): PptxGenJS.TextProps[] {
-  const { box, size, gap, direction, paragraphs } = fitted;
+function paragraphsOf(fitted: FittedText): PptxGenJS.TextProps[] {
+  const { box, size, gap, direction, side, paragraphs } = fitted;
   return paragraphs.map((text, index) => ({
     text,
     options: {
       breakLine: true,
-      lang: language,
+      lang: nonLatinLanguageOf(text),
       rtlMode: direction === 'rtl',
-      align: alignmentOf(direction),
+      align: side,
       color: box.color,
       bullet: box.bullets && { indent: size * BULLET_INDENT },
       fontSize: size,
@@ -73,7 +73,7 @@ function paragraphsOf(fitted: FittedText, language: string | undefined): PptxGen
 }
 
 export async function deckPptx(deck: Deck): Promise<Uint8Array> {
-  const { direction, language } = scriptOfDeck(deck);
+  const { direction } = scriptOfDeck(deck);
   const file = new PptxGenJS();
   file.defineLayout({ name: 'wide', width: inches(SLIDE.width), height: inches(SLIDE.height) });
   file.layout = 'wide';
@@ -90,9 +90,10 @@ export async function deckPptx(deck: Deck): Promise<Uint8Array> {
     const { design, title, body } = layOutSlide(slide, index, direction);
     file
       .addSlide({ masterName: design.name })
-      .addText(paragraphsOf(title, language), { placeholder: 'title' })
-      .addText(paragraphsOf(body, language), { placeholder: 'body' })
+      .addText(paragraphsOf(title), { placeholder: 'title' })
+      .addText(paragraphsOf(body), { placeholder: 'body' })
       .addNotes(printable(slide.notes));
   }
-  return new Uint8Array((await file.write({ outputType: 'arraybuffer' })) as ArrayBuffer);
+  const written = (await file.write({ outputType: 'uint8array' })) as Uint8Array;
+  return withNotesMarked(written, deck, direction);
 }

@@ -10,6 +10,7 @@ export interface FittedText extends Fit {
   box: TextBox;
   /** One for the whole box, so that its bullets stay on one side. */
   direction: Direction;
+  side: 'left' | 'right';
   paragraphs: string[];
 }
 
@@ -35,10 +36,14 @@ export function scriptOfDeck({ slides }: Deck): {
   return { direction: directionOf(text), language: nonLatinLanguageOf(text) };
 }
 
+export const startSideOf = (direction: Direction) => (direction === 'rtl' ? 'right' : 'left');
+
 function fitted(texts: string[], box: TextBox, deckDirection: Direction): FittedText {
   const paragraphs = texts.map(oneLine).filter(Boolean);
   const direction = directionOf(paragraphs.join('\n'), deckDirection);
-  return { box, ...fit(paragraphs, box), direction, paragraphs };
+  // A title in another script still lines up with the design. Bullets stay by their signs.
+  const side = startSideOf(box.bullets ? direction : deckDirection);
+  return { box, ...fit(paragraphs, box), direction, side, paragraphs };
 }
 
 export function layOutSlide(slide: Slide, index: number, direction: Direction): SlideLayout {
