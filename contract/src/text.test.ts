@@ -17,9 +17,17 @@ test.each([
   ['Windows line endings', 'café\r\nnoir'],
   ['a byte order mark', '\uFEFFcafé\nnoir'],
   ['decomposed accents', 'cafe\u0301\nnoir'],
+  ["Apple's line separator", 'café\u2028noir'],
+  ["Word's line break", 'café\vnoir'],
+  ['a soft hyphen', 'ca\u00ADfé\nnoir'],
+  ['the sign that a picture leaves behind', 'café\uFFFC\nnoir'],
   ['a null character', 'café\n\0noir'],
 ])('text pasted with %s equals the same text typed', (_, pasted) => {
   expect(userText(100).parse(pasted)).toBe('café\nnoir');
+});
+
+test('a text of only invisible characters is empty', () => {
+  expect(userText(100).parse('\u200B \u200F')).toBe('');
 });
 
 test('a letter under a pile of accents keeps them all', () => {

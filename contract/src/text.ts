@@ -1,6 +1,10 @@
 import * as z from 'zod';
 
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
+const OTHER_LINE_END = /\r\n?|[\v\f\u2028\u2029]/g;
+// A null, a soft hyphen, and the sign that stands for a picture in copied text.
+const PASTED_LITTER = /[\0\u00AD\uFFFC]/g;
+const VISIBLE = /[^\s\p{Cf}]/u;
 
 // Normalizing sorts a letter's accents in quadratic time: 200,000 of them take a minute.
 // No language puts 30 on one letter, so a longer run is normalized in pieces.
@@ -20,13 +24,14 @@ export function firstCharacters(text: string, count: number): string {
 
 /** Makes pasted text equal to the same text typed: one line ending, one form of each accent. */
 export function cleanText(text: string): string {
-  return text
-    .replace(/\r\n?/g, '\n')
-    .replaceAll('\0', '')
+  const clean = text
+    .replace(OTHER_LINE_END, '\n')
+    .replace(PASTED_LITTER, '')
     .split(PILE_OF_ACCENTS)
     .map((piece) => piece.normalize('NFC'))
     .join('')
     .trim();
+  return VISIBLE.test(clean) ? clean : '';
 }
 
 export function userText(maxCharacters: number) {

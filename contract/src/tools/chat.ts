@@ -3,15 +3,20 @@ import { LIMITS } from '../limits.ts';
 import { characterCount, userText } from '../text.ts';
 import { UploadId } from '../uploads.ts';
 
+const Question = z.object({
+  role: z.literal('user'),
+  text: userText(LIMITS.messageCharacters),
+  uploadId: UploadId.optional(),
+});
+
+/** Nobody pasted it, so it needs no cleaning. */
+const EarlierAnswer = Question.extend({
+  role: z.literal('assistant'),
+  text: z.string().trim().max(LIMITS.contextCharacters),
+});
+
 export const ChatMessage = z
-  .object({
-    role: z.enum(['user', 'assistant']),
-    text: userText(LIMITS.contextCharacters),
-    uploadId: UploadId.optional(),
-  })
-  .refine(({ role, text }) => role !== 'user' || characterCount(text) <= LIMITS.messageCharacters, {
-    error: `A message holds at most ${LIMITS.messageCharacters} characters`,
-  })
+  .discriminatedUnion('role', [Question, EarlierAnswer])
   .refine(({ text, uploadId }) => text !== '' || uploadId !== undefined, {
     error: 'A message needs text or a photo',
   });
@@ -50,6 +55,7 @@ export function messagesInContext<Message extends Pick<ChatMessage, 'role' | 'te
 
 /** The uploads of the latest photos, which are the ones that the model sees. */
 export function photosInContext(messages: ChatMessage[]): string[] {
+  if (!messages.some(({ uploadId }) => uploadId)) return [];
   return messagesInContext(messages)
     .flatMap(({ uploadId }) => uploadId ?? [])
     .slice(-LIMITS.contextPhotos);
