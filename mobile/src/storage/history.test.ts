@@ -1,5 +1,6 @@
 import { addItem, emptyStorage } from '../../test/storage.ts';
 import { HISTORY_PAGE_SIZE, listHistory } from './history.ts';
+import { sketchOf } from './search-text.ts';
 
 const ALL = { tool: null, query: '' };
 
@@ -28,6 +29,9 @@ test.each([
   ['カメラ', 'ｶﾒﾗを買った'],
   ['l’eau', "l'eau froide"],
   [' green  tea ', 'green\ntea'],
+  ['\u2066add();\u2069 هنا', 'اكتب add(); هنا'],
+  ['\uFEFFtea\u202C', 'green tea, hot'],
+  ['🍵', 'Tea 🍵 time'],
   ['100%', 'It is 100% cotton'],
   ['a_b', 'let a_b = 1'],
   ['"', 'She said "no"'],
@@ -47,6 +51,11 @@ test.each([
   ['かき', 'かぎ'],
 ])('%s does not find %s', async (query, text) => {
   expect(await finds(query, text)).toBe(false);
+});
+
+test('a word is not found in another that has the same sketch', async () => {
+  expect(sketchOf('薬局')).toBe(sketchOf('蕎寢'));
+  expect(await finds('薬局', '蕎寢')).toBe(false);
 });
 
 test('the newest item comes first', async () => {

@@ -1,7 +1,7 @@
 import { Tool } from '@multitool/contract';
 import type { Sql } from './database.ts';
 import type { Item } from './items.ts';
-import { containsPattern } from './search-text.ts';
+import { containsPattern, searchForm, sketchOf } from './search-text.ts';
 
 export const HISTORY_PAGE_SIZE = 40;
 
@@ -21,15 +21,17 @@ export function listHistory(
   { tool, query }: HistoryFilter,
   after = FIRST_PAGE,
 ): Promise<HistoryEntry[]> {
-  const pattern = containsPattern(query);
+  const words = searchForm(query);
   return sql<HistoryEntry>`
     SELECT id, tool, title, preview, thumbnailPath, jobId, createdAt, updatedAt,
       EXISTS (SELECT 1 FROM reports WHERE itemId = items.id) AS reported
     FROM items
     WHERE (updatedAt, id) < (${after.updatedAt}, ${after.id})
       AND (${tool} IS NULL OR tool = ${tool})
-      AND (${pattern} = '**'
-        OR EXISTS (SELECT 1 FROM searchTexts WHERE itemId = items.id AND text GLOB ${pattern}))
+      AND (${words} = '' OR EXISTS (
+        SELECT 1 FROM searchTexts
+        WHERE itemId = items.id
+          AND sketch GLOB ${containsPattern(sketchOf(words))} AND instr(text, ${words})))
     ORDER BY updatedAt DESC, id DESC
     LIMIT ${HISTORY_PAGE_SIZE}`;
 }

@@ -1,6 +1,6 @@
 import { firstCharacters, type Tool } from '@multitool/contract';
 import type { Sql } from './database.ts';
-import { searchForm } from './search-text.ts';
+import { searchForm, sketchOf } from './search-text.ts';
 
 const TITLE_CHARACTERS = 80;
 const PREVIEW_CHARACTERS = 140;
@@ -48,7 +48,8 @@ export async function setSearchText(
   part: string,
   text: string,
 ): Promise<void> {
-  await sql`REPLACE INTO searchTexts VALUES (${itemId}, ${part}, ${searchForm(text)})`;
+  const words = searchForm(text);
+  await sql`REPLACE INTO searchTexts VALUES (${itemId}, ${part}, ${sketchOf(words)}, ${words})`;
 }
 
 /** The caller names the content's type, which it knows from the item's tool. */

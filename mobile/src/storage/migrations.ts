@@ -20,6 +20,7 @@ export const MIGRATIONS = [
   CREATE TABLE searchTexts (
     itemId TEXT NOT NULL REFERENCES items ON DELETE CASCADE,
     part TEXT NOT NULL,
+    sketch TEXT NOT NULL,
     text TEXT NOT NULL,
     PRIMARY KEY (itemId, part)
   );
