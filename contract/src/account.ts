@@ -20,16 +20,18 @@ export const Entitlement = z.object({
 });
 export type Entitlement = z.infer<typeof Entitlement>;
 
-export const CreditBalance = z.object({
+const CreditBalance = z.object({
   allowanceRemaining: z.int(),
   packRemaining: z.int(),
   updatedAt: z.iso.datetime(),
 });
-export type CreditBalance = z.infer<typeof CreditBalance>;
+type CreditBalance = z.infer<typeof CreditBalance>;
 
 export const Account = z.object({
   entitlement: Entitlement,
   balance: CreditBalance,
+  /** Only ever rises, so it shows that a pack has arrived even if the balance has not risen. */
+  packsBought: z.int(),
   /** Who receives what the user sends, for the consent sheet to name. */
   modelProviders: z.array(z.string()),
 });

@@ -4,7 +4,6 @@ export const ErrorCode = z.enum([
   'unauthorized',
   'suspended',
   'not_found',
-  'conflict',
   'subscription_required',
   'not_enough_credits',
   'invalid_input',
@@ -25,7 +24,7 @@ export const ErrorDetails = z.object({
   /** The name of a file format that was refused. */
   format: z.string().optional(),
   /** Why a file of a supported format was refused. */
-  flaw: z.enum(['no_sound', 'damaged']).optional().catch(undefined),
+  flaw: z.enum(['no_sound', 'damaged', 'joined']).optional().catch(undefined),
 });
 export type ErrorDetails = z.infer<typeof ErrorDetails>;
 

@@ -7,7 +7,9 @@ export const DEV_LIMITS: RateLimits = {
   installs: PLENTY,
   jobs: PLENTY,
   uploads: PLENTY,
+  filesWithoutPlan: PLENTY,
   reports: PLENTY,
   syncs: PLENTY,
   syncsByAddress: PLENTY,
+  billingSweeps: PLENTY,
 };

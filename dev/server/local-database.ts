@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { codeOf, UNIQUE_VIOLATION } from '../../server/src/db/error-codes.ts';
 import { databaseUnreachable } from '../../server/src/open-services.ts';
 
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
@@ -26,7 +27,7 @@ export async function runStatement(url: string, statement: string): Promise<void
 }
 
 const NO_SUCH_DATABASE = '3D000';
-const CREATED_MEANWHILE = ['42P04', '23505'];
+const CREATED_MEANWHILE = ['42P04', UNIQUE_VIOLATION];
 const ADVICE =
   'Start it and run `sudo -u postgres createuser --createdb $USER`, or set DATABASE_URL.';
 
@@ -40,8 +41,4 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
     .catch((error: unknown) => {
       if (!CREATED_MEANWHILE.includes(codeOf(error))) throw databaseUnreachable(error, ADVICE);
     });
-}
-
-function codeOf(error: unknown): string {
-  return error instanceof pg.DatabaseError ? (error.code ?? '') : '';
 }

@@ -16,6 +16,10 @@ export class AppError extends Error {
   }
 }
 
+export function isBusy(error: unknown): boolean {
+  return error instanceof AppError && error.code === 'busy';
+}
+
 /** The media store would not take a file. An operator must hear of it, and the phone may retry. */
 export class StoreError extends Error {
   override readonly name = 'StoreError';

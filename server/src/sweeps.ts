@@ -2,10 +2,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { syncDueCustomers } from './billing/sync.ts';
 import { deleteOldCounters } from './db/counters.ts';
 import { isPassingFault } from './db/passing-faults.ts';
+import { isBusy } from './errors.ts';
 import { eraseUncollectedOutputs } from './jobs/erase-output.ts';
 import { discardEndedOperations } from './jobs/operations.ts';
 import { sweepJobs } from './jobs/sweep-jobs.ts';
-import { sweepMedia } from './media/retention.ts';
+import { sweepMedia } from './media/sweep-media.ts';
 import type { Services } from './services.ts';
 
 export interface Sweep {
@@ -33,7 +34,7 @@ export async function runSweeps(
     while (!signal.aborted) {
       await run(services).catch((error: unknown) => {
         services.log.error({ sweep, err: error }, 'sweep failed');
-        if (!isPassingFault(error)) services.monitoring.captureError(error);
+        if (!isBusy(error) && !isPassingFault(error)) services.monitoring.captureError(error);
       });
       await sleep(everyMs, undefined, { signal }).catch(() => undefined);
     }

@@ -1,23 +1,38 @@
+import { COSTS, LiveTool } from '@multitool/contract';
 import { sql } from 'kysely';
 
 const entriesOf = (type) => sql`
   select job_id as id, count(*) as entries, abs(sum(amount)) as credits
   from ledger where type = ${type} group by job_id`;
 
+// A call is charged a minute at a time, and only its last charge can come back.
+const IS_CALL = sql`tool = any(${LiveTool.options})`;
+const ONE_CHARGE = sql`case when ${IS_CALL} then ${COSTS.livePerMinute} else cost_credits end`;
+
 /** Each rule is a query for the rows that break it. */
-const RULES = {
-  'every job was charged once, and nothing else was': sql`
+const rules = (idsWithOutput) => ({
+  'every job, and every minute of a call, was charged once, and nothing else was': sql`
     select id, cost_credits, entries, credits
     from jobs full join (${entriesOf('spend')}) as spent using (id)
-    where entries is distinct from 1 or credits is distinct from cost_credits`,
+    where credits is distinct from cost_credits or credits <> entries * ${ONE_CHARGE}`,
+
+  'no call was charged for a minute that it did not reach': sql`
+    select id, cost_credits, created_at, finished_at from jobs
+    where ${IS_CALL}
+      and finished_at < created_at + (cost_credits / ${ONE_CHARGE} - 1) * interval '1 minute'`,
 
   'every failure was refunded once, and no success was': sql`
     select id, status, cost_credits, refunded_credits, entries, credits
     from jobs full join (${entriesOf('refund')}) as refunded using (id)
     where entries > 1
       or coalesce(credits, 0) is distinct from refunded_credits
-      or status = 'failed' and refunded_credits <> cost_credits
+      or status = 'failed' and refunded_credits <> ${ONE_CHARGE}
       or status = 'succeeded' and refunded_credits <> 0`,
+
+  'a cancel was refunded only before any output': sql`
+    select id, cost_credits, refunded_credits from jobs
+    where status = 'canceled'
+      and refunded_credits <> case when id = any(${idsWithOutput}) then 0 else ${ONE_CHARGE} end`,
 
   'no balance is negative, or ever was': sql`
     select wallet_id from (
@@ -35,17 +50,14 @@ const RULES = {
     where jsonb_array_length(store.purchases) <> (
       select count(*) from ledger where wallet_id = users.wallet_id and type in ('grant', 'pack')
     )`,
-};
+});
 
 export async function checkCredits(db, journal) {
+  // The rows cannot say, since a receipt erases the output.
+  const idsWithOutput = journal.all('seen').flatMap(({ id, hasOutput }) => (hasOutput ? id : []));
   const breaches = {};
-  for (const [rule, query] of Object.entries(RULES))
+  for (const [rule, query] of Object.entries(rules(idsWithOutput))) {
     breaches[rule] = (await query.execute(db)).rows;
-  return {
-    ...breaches,
-    'a cancel was refunded only before any output': journal
-      .all('seen')
-      .filter(({ status }) => status === 'canceled')
-      .filter((job) => job.refundedCredits !== (job.hasOutput ? 0 : job.costCredits)),
-  };
+  }
+  return breaches;
 }

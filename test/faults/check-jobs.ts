@@ -1,4 +1,4 @@
-import { TOOL_NAMES } from '../support/job-inputs.ts';
+import { Tool } from '@multitool/contract';
 
 const byJob = (entries) => Map.groupBy(entries, ({ jobId }) => jobId);
 const repeated = (entries) => [...byJob(entries).values()].filter((same) => same.length > 1);
@@ -32,7 +32,7 @@ export function checkJobs(jobs, journal) {
     'no job but Animate ran twice': repeated(
       journal.all('job begun').filter(({ jobId }) => jobs.get(jobId)?.tool !== 'animate'),
     ),
-    'every tool succeeded': TOOL_NAMES.filter(
+    'every tool succeeded': Tool.options.filter(
       (name) => !seen.some(({ tool, status }) => tool === name && status === 'succeeded'),
     ),
     'every output could be fetched whole': seen.filter(({ flaw }) => flaw),

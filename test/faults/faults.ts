@@ -7,6 +7,7 @@ export const FAULTS = {
   stall: 'provider stalled',
   failure: 'provider failed',
   breakOff: 'provider broke off after its output',
+  droppedCall: 'provider dropped a call',
   rateLimit: 'provider rate-limited',
   refusedWrite: 'media store refused a write',
   tornWrite: 'media store took half a file',

@@ -16,10 +16,10 @@ const LONGEST_STALL_MS = 25_000;
 /** The sample models, sped up, behind a provider that stalls, fails and rate-limits. */
 export async function faultyModels(chance, log) {
   const pace = (milliseconds, signal) => sleep(milliseconds / SPEED_UP, undefined, { signal });
-  const { text, search, video, speech, transcription, ...others } = fakeModels(pace);
+  const { text, search, video, speech, transcription, live, ...others } = fakeModels(pace);
 
-  function strikes(fault) {
-    const struck = chance.oneIn(60);
+  function strikes(fault, onceIn = 60) {
+    const struck = chance.oneIn(onceIn);
     if (struck) log.info({ fault }, 'struck');
     return struck;
   }
@@ -50,6 +50,14 @@ export async function faultyModels(chance, log) {
     music: { compose: faulty(readyMade('audio/wav', await silence(16))) },
     speech: { speak: faulty(speech.speak) },
     transcription: { transcribe: faulty(transcription.transcribe) },
+    live: {
+      async connect(request, call) {
+        const session = await faulty(live.connect)(request, call);
+        const pause = () =>
+          strikes(FAULTS.droppedCall, 8) ? request.onFailure(brokenOff()) : session.pause();
+        return { ...session, pause };
+      },
+    },
     video: {
       async start({ prompt }) {
         const operation = randomUUID();

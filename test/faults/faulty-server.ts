@@ -1,3 +1,4 @@
+import { destination } from 'pino';
 import { billingRoute } from '../../dev/server/billing/billing-route.ts';
 import { fakeBilling } from '../../dev/server/billing/fake-billing.ts';
 import { DEV_LIMITS } from '../../dev/server/dev-limits.ts';
@@ -18,7 +19,8 @@ process.stdin.on('end', () => process.exit(1)).resume();
 await runUntilSignal(async () => {
   const settings = readSettings(Settings, process.env);
   const chance = dice(process.env.FAULT_SEED);
-  const log = createLog('info');
+  // By default a line waits in a buffer, and a kill would take evidence with it.
+  const log = createLog('info', destination({ sync: true }));
   const opened = await openServices(settings, log);
   const billing = await fakeBilling(opened.db, opened.now);
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { EventSourceParserStream } from 'eventsource-parser/stream';
 import { send } from '../support/test-user.ts';
+import { talk } from './call.ts';
 
 const RETRY_MS = 300;
 const ATTEMPTS = 200;
@@ -9,19 +10,23 @@ const ATTEMPTS = 200;
 /** An answer that sending the request again would not change. */
 export class Refusal extends Error {}
 
+const errorOf = ({ code }) =>
+  code === 'busy' || code === 'failed' ? new Error(code) : new Refusal(code);
+
 /** A subscriber's phone. It asks either server, and asks again until it has an answer. */
 export async function subscribedPhone(servers, chance) {
-  let authorization = '';
+  let token = '';
 
-  async function ask(method, path, body, options = {}) {
-    const { server = chance.pick(servers), accept = '*/*', signal } = options;
+  function urlOf(server = chance.pick(servers)) {
     if (!server.url) throw new Error('The server is down');
-    const headers = { authorization, accept };
-    const response = await send(server.url, method, path, body, { headers, signal });
-    if (response.ok) return response;
+    return server.url;
+  }
 
-    const { code } = (await response.json()).error;
-    throw code === 'busy' || code === 'failed' ? new Error(code) : new Refusal(code);
+  async function ask(method, path, body, { server, accept = '*/*', signal } = {}) {
+    const headers = { authorization: `Bearer ${token}`, accept };
+    const response = await send(urlOf(server), method, path, body, { headers, signal });
+    if (response.ok) return response;
+    throw errorOf((await response.json()).error);
   }
 
   async function insist(attempt) {
@@ -53,8 +58,14 @@ export async function subscribedPhone(servers, chance) {
     throw new Error('The stream closed before its job ended');
   }
 
-  const { token } = await json('POST', '/v1/installs', { installId: randomUUID(), locale: 'en' });
-  authorization = `Bearer ${token}`;
+  /** Starts or rejoins a call once, and holds it to the end. */
+  async function call(id, setup, { server, ...options }) {
+    const { error } = await talk(urlOf(server), { token, id, setup }, options);
+    if (error) throw errorOf(error);
+    return { job: await json('GET', `/v1/jobs/${id}`) };
+  }
+
+  token = (await json('POST', '/v1/installs', { installId: randomUUID(), locale: 'en' })).token;
   await json('POST', '/dev/billing', { action: 'subscribe', plan: 'monthly' });
-  return { insist, json, download, stream };
+  return { insist, json, download, stream, call };
 }

@@ -1,4 +1,4 @@
-import { TOOL_NAMES } from '../support/job-inputs.ts';
+import { Tool } from '@multitool/contract';
 import { dice } from './dice.ts';
 
 // Users come in groups. The busiest of each has many jobs going at once, and runs out of credits.
@@ -12,7 +12,8 @@ export function planJob(seed, number) {
   const mostlyTheFirst = chance.below(1 + chance.below(USERS_PER_GROUP));
   return {
     user: group * USERS_PER_GROUP + mostlyTheFirst,
-    tool: chance.pick(TOOL_NAMES),
+    tool: chance.pick(Tool.options),
+    callMinutes: chance.oneIn(10) ? 2 : 1,
     isRefused: chance.oneIn(60),
     hangUpAfterMs: chance.oneIn(5) ? chance.pick([1, 5, 20, 100, 400]) : undefined,
     sendsTwice: chance.oneIn(8),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { ToolOutputs } from '@multitool/contract';
+import { CallOutput, ToolOutputs } from '@multitool/contract';
 import { jobInputs } from '../support/job-inputs.ts';
 import { jpeg, silence } from '../support/sample-files.ts';
 import { FAULTS } from './faults.ts';
@@ -8,18 +8,18 @@ import { Refusal } from './phone.ts';
 
 const PHOTO = await jpeg();
 const UPLOADS = { solve: PHOTO, edit: PHOTO, animate: PHOTO, transcribe: await silence(2) };
+const CALLS = {
+  voice: { tool: 'voice' },
+  interpret: { tool: 'interpret', languages: ['tr', 'ja'] },
+};
 // Long enough to be read aloud in several parts.
 const WORDS = 'The moon pulls the sea toward it, and the earth turns under the bulge. '.repeat(6);
 
 /** Takes one planned job from its upload to its download, and notes what the phone saw. */
 export async function playJob(run, phone, plan) {
   const id = randomUUID();
-  const upload =
-    UPLOADS[plan.tool] && (await phone.json('POST', '/v1/uploads', UPLOADS[plan.tool]));
-  const text = `This is job ${id} ${WORDS} ${plan.isRefused ? '#refuse' : ''}`;
-  const input = jobInputs({ text, photoId: upload?.id, recordingId: upload?.id })[plan.tool];
-
-  const ending = await payingIfShort(phone, () => follow(run, phone, { ...plan, id, input }));
+  const sendOnce = await prepare(phone, id, plan);
+  const ending = await payingIfShort(phone, () => follow(run, phone, { ...plan, id, sendOnce }));
   if (!ending) return run.journal.note('turned away', { jobId: id });
 
   const { output, ...job } = ending.job;
@@ -28,6 +28,16 @@ export async function playJob(run, phone, plan) {
   run.journal.note('seen', { ...job, hasOutput: output !== null, paths, flaw });
   if (job.status === 'canceled') run.journal.struck(FAULTS.cancel);
   if (plan.confirms) await phone.json('POST', `/v1/jobs/${id}/received`);
+}
+
+/** Uploads what a job needs, and gives the function that sends it. */
+async function prepare(phone, id, { tool, isRefused, callMinutes: minutes }) {
+  if (tool in CALLS) return (options) => phone.call(id, CALLS[tool], { ...options, minutes });
+
+  const upload = UPLOADS[tool] && (await phone.json('POST', '/v1/uploads', UPLOADS[tool]));
+  const text = `This is job ${id} ${WORDS} ${isRefused ? '#refuse' : ''}`;
+  const input = jobInputs({ text, photoId: upload?.id, recordingId: upload?.id })[tool];
+  return (options) => phone.stream(id, { tool, input }, options);
 }
 
 /** Gives nothing if the wallet has had its day's share of refunds. */
@@ -43,7 +53,7 @@ async function payingIfShort(phone, attempt) {
 }
 
 async function follow({ servers, journal }, phone, plan) {
-  const { id, tool, input, hangUpAfterMs, cancelAfterMs } = plan;
+  const { id, sendOnce, hangUpAfterMs, cancelAfterMs } = plan;
   let canceled;
   function onStart() {
     if (cancelAfterMs === undefined) return;
@@ -51,7 +61,7 @@ async function follow({ servers, journal }, phone, plan) {
       .then(() => phone.json('POST', `/v1/jobs/${id}/cancel`))
       .catch((error) => journal.note('gave up', { jobId: id, reason: error.message }));
   }
-  const send = (options) => phone.stream(id, { tool, input }, { onStart, ...options });
+  const send = (options) => sendOnce({ onStart, ...options });
 
   if (hangUpAfterMs) {
     const signal = AbortSignal.timeout(hangUpAfterMs);
@@ -67,7 +77,8 @@ async function follow({ servers, journal }, phone, plan) {
 
 async function flawInOutput(phone, { job, streamed }, paths) {
   if (job.status === 'succeeded') {
-    if (!ToolOutputs.shape[job.tool].safeParse(job.output).success) return 'it has the wrong shape';
+    const Output = job.tool in CALLS ? CallOutput : ToolOutputs.shape[job.tool];
+    if (!Output.safeParse(job.output).success) return 'it has the wrong shape';
     if (job.tool === 'chat' && streamed !== job.output) return 'other text was streamed';
   }
   try {

@@ -1,3 +1,4 @@
+import { COSTS, LiveTool } from '@multitool/contract';
 import { checkCredits } from './check-credits.ts';
 import { checkFiles } from './check-files.ts';
 import { checkJobs, recoveries } from './check-jobs.ts';
@@ -16,12 +17,14 @@ export async function report(db, storage, journal) {
   for (const fault of Object.values(FAULTS)) printCount(struck.get(fault) ?? [], fault);
 
   console.log(`\nJobs of ${new Set(rows.map(({ userId }) => userId)).size} users`);
-  const endings = Map.groupBy(
-    rows,
-    (job) => `${job.status} ${job.errorCode ? `(${job.errorCode})` : ''}`,
-  );
-  for (const [ending, same] of [...endings].sort()) printCount(same, ending);
+  printCounts(rows, ({ status, errorCode }) => (errorCode ? `${status} (${errorCode})` : status));
   printCount(journal.all('turned away'), 'turned away at the daily limit on refunds');
+
+  console.log('\nCalls among them');
+  printCounts(
+    rows.filter(({ tool }) => LiveTool.options.includes(tool)),
+    ({ status, costCredits }) => `${status} in minute ${costCredits / COSTS.livePerMinute}`,
+  );
 
   console.log("\nKilled servers' jobs");
   for (const [how, same] of Map.groupBy(recovered, (job) => job.how)) {
@@ -45,6 +48,10 @@ export async function report(db, storage, journal) {
 
 function printCount(things, label) {
   console.log(`${String(things.length).padStart(7)}  ${label}`);
+}
+
+function printCounts(things, labelOf) {
+  for (const [label, same] of [...Map.groupBy(things, labelOf)].sort()) printCount(same, label);
 }
 
 function printRules(breachesByRule) {

@@ -10,8 +10,8 @@ export const INTERPRET = { tool: 'interpret', languages: ['tr', 'ja'] };
 export const sound = (milliseconds, loudness = 0) => Buffer.alloc(32 * milliseconds, loudness);
 
 /** A phone's socket, before its first message. It answers no ping unless `autoPong` is set. */
-export async function openSocket(server, { autoPong = false, path = CALL.path } = {}) {
-  const socket = new WebSocket(server.url + path, { autoPong });
+export async function openSocket(server, { autoPong = false } = {}) {
+  const socket = new WebSocket(server.url + CALL.path, { autoPong });
   const messages = [];
   const sounds = [];
   let read = 0;
@@ -24,7 +24,6 @@ export async function openSocket(server, { autoPong = false, path = CALL.path } 
 
   return {
     socket,
-    messages,
     sounds,
     closed,
     send: (message) => socket.send(Buffer.isBuffer(message) ? message : JSON.stringify(message)),

@@ -1,4 +1,3 @@
-import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import { geminiImage } from '../../server/src/models/gemini/image.ts';
 import { geminiMusic } from '../../server/src/models/gemini/music.ts';
 import { geminiVideo } from '../../server/src/models/gemini/video.ts';
@@ -33,8 +32,4 @@ export async function withGemini(server, ...replies) {
 
   const calls = () => requests.map(({ method, url }) => `${method} ${url.replace(/\?.*/, '')}`);
   return { user, models, requests, calls, start, run };
-}
-
-export function durationOf(file) {
-  return new Input({ source: new BufferSource(file), formats: ALL_FORMATS }).computeDuration();
 }

@@ -51,6 +51,11 @@ export function eventStream(...events) {
   };
 }
 
+export function textRequest(overrides) {
+  const turns = [{ role: 'user', text: 'Hello' }];
+  return { tier: 'quick', instructions: 'Be brief.', turns, maxOutputTokens: 100, ...overrides };
+}
+
 /** What a model takes beside its request, with the usage that it reports kept in `usage`. */
 export function modelCall(signal = new AbortController().signal) {
   const usage = [];

@@ -5,5 +5,5 @@ export async function sendReport(user, fields, id = randomUUID()) {
   const report = { jobId: randomUUID(), reason: 'offensive', ...fields };
   const send = () => user.request('PUT', `/v1/reports/${id}`, report);
   const attach = (bytes) => user.request('PUT', `/v1/reports/${id}/media`, bytes);
-  return { ...(await send()), id, sendAgain: send, attach };
+  return { ...(await send()), id, user, sendAgain: send, attach };
 }

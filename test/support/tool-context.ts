@@ -1,6 +1,7 @@
 import { vi } from 'vitest';
 import { fakeModels } from '../../dev/server/models/fake-models.ts';
 import { instantPace } from '../../dev/server/models/pace.ts';
+import { testClock } from './clock.ts';
 import { modelCall } from './loopback-provider.ts';
 
 /** What a tool runs with: the fake models, apart from the capabilities given in `models`. */
@@ -11,6 +12,7 @@ export function toolContext({ models, ...overrides } = {}) {
     progress: { stage: vi.fn(), text: vi.fn(), part: vi.fn() },
     operation: { recall: vi.fn(), remember: vi.fn() },
     language: 'en',
+    now: testClock().now,
     ...overrides,
   };
 }

@@ -19,11 +19,19 @@ export type ReadAloudInput = z.infer<typeof ReadAloudInput>;
 export const ReadAloudOutput = z.object({ parts: z.array(MediaPath) });
 export type ReadAloudOutput = z.infer<typeof ReadAloudOutput>;
 
+/** Some seconds of a recording in which one speaker talks. */
+const VoiceSample = z
+  .object({ speaker: z.int32().min(1), start: z.number().min(0), end: z.number() })
+  .refine(({ start, end }) => start <= end, 'A sample cannot end before it starts');
+export type VoiceSample = z.infer<typeof VoiceSample>;
+
 export const TranscribeInput = z.object({
   uploadId: UploadId,
   /** Where to start and how much to take, for a recording that is paid for in pieces. */
   fromMinute: z.int().min(0).optional(),
   minutes: z.int().min(1).optional(),
+  /** The speakers of the minutes before, so that they keep their numbers. */
+  voices: z.array(VoiceSample).max(500).optional(),
 });
 export type TranscribeInput = z.infer<typeof TranscribeInput>;
 
@@ -46,3 +54,16 @@ export type Segment = z.infer<typeof Segment>;
 
 export const Transcript = z.object({ segments: z.array(Segment) });
 export type Transcript = z.infer<typeof Transcript>;
+
+/** The longest line of each speaker, in the order that they first speak. */
+export function voiceSamples(lines: Segment[]): VoiceSample[] {
+  const samples = new Map<number, VoiceSample>();
+  for (const { speaker, start, end } of lines) {
+    if (speaker === null) continue;
+    const longest = samples.get(speaker);
+    if (!longest || end - start > longest.end - longest.start) {
+      samples.set(speaker, { speaker, start, end });
+    }
+  }
+  return [...samples.values()];
+}

@@ -27,8 +27,10 @@ export type ResearchReport = z.infer<typeof ResearchReport>;
 
 export const DOCUMENT_WORDS = { min: 500, max: 5000 } as const;
 
-// Japanese and Chinese have no spaces, and by custom two of their characters make a word.
-// Thai has none either, and its words are about twice as long.
+/** Japanese and Chinese have no spaces, and by custom this many of their characters make a word. */
+export const CHARACTERS_PER_WORD = 2;
+
+// Thai has no spaces either, and its words are about twice as long.
 const WORD = /[\u3041-\u9FFF]{1,2}|[\u0E01-\u0E5B]{1,4}|[\p{L}\p{N}][^\s\u3001-\u9FFF]*/gu;
 
 /** A document's length, in any script. Markdown's signs are not words. */

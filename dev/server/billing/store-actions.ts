@@ -20,7 +20,7 @@ export function act(purchases: Purchase[], step: StoreAction, buyerId: string, n
   const latest = purchases.findLast((purchase) => purchase.kind === 'subscription');
 
   function change(changes: (subscription: Subscription) => Partial<Subscription>) {
-    if (!latest) throw new AppError('conflict', 'There is no subscription');
+    if (!latest) throw new AppError('not_found', 'There is no subscription');
     Object.assign(latest, changes(latest));
   }
 
@@ -54,7 +54,7 @@ export function act(purchases: Purchase[], step: StoreAction, buyerId: string, n
     case 'refund-pack': {
       const packs = purchases.filter((purchase) => purchase.kind === 'pack');
       const pack = packs.findLast(({ refunded }) => !refunded);
-      if (!pack) throw new AppError('conflict', 'There is no pack');
+      if (!pack) throw new AppError('not_found', 'There is no pack');
       pack.refunded = true;
       break;
     }
@@ -64,7 +64,8 @@ export function act(purchases: Purchase[], step: StoreAction, buyerId: string, n
 
 function newPeriod(plan: PaidPlan, now: Date, previous: Subscription | undefined) {
   // It must begin after the last one did, also when a test's clock stands still.
-  const start = previous ? Math.max(now.getTime(), previous.periodStart.getTime()) + 1 : now;
+  const last = previous?.periodStart;
+  const start = last ? Math.max(now.getTime(), last.getTime()) + 1 : now;
   return {
     plan,
     status: 'active' as const,

@@ -1,7 +1,6 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { durationOf } from '../../../test/support/gemini-media.ts';
-import { jpeg } from '../../../test/support/sample-files.ts';
+import { durationOf, jpeg } from '../../../test/support/sample-files.ts';
 import { serverForFile } from '../../../test/support/test-server.ts';
 
 const server = serverForFile();

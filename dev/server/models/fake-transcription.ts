@@ -9,7 +9,6 @@ const TURNS = [
   'They do. Tap any line, and the recording plays from that moment. You can also copy the text or export it.',
   'Good. With a model key, what was really said appears here instead.',
 ];
-// Pieces of a long recording start on a half minute, so their overlaps agree as real ones would.
 const ROUND_SECONDS = 30;
 
 const ROUND = TURNS.flatMap((turn, index) =>

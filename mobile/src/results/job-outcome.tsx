@@ -17,7 +17,7 @@ export function useFailureText(): (failure: Failure) => string {
       return t('failure.limitUntil', { time: format.dateAndTime(failure.retryAt) });
     }
     const { code } = failure;
-    const isOurFault = code === 'unauthorized' || code === 'not_found' || code === 'conflict';
+    const isOurFault = code === 'unauthorized' || code === 'not_found';
     return t(`failure.${isOurFault ? 'failed' : code}`);
   };
 }

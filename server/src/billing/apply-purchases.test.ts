@@ -45,6 +45,15 @@ test('an immediate change of plan grants if it was paid for', () => {
   expect(wallet).toMatchObject({ plan: 'yearly', allowanceRemaining: 500 });
 });
 
+test('taking a canceled plan up again before it ends, which costs nothing, grants nothing', () => {
+  const wallet = emptyWalletAt('2027-03-10');
+  const again = { ...monthly, id: 'again', periodStart: new Date('2027-03-10'), paid: false };
+
+  applyPurchases(wallet, [monthly], [again, { ...monthly, status: 'expired' }]);
+
+  expect(wallet).toMatchObject({ status: 'active', allowanceRemaining: 0 });
+});
+
 test('a subscription that gives access wins over a later one that was refunded', () => {
   const wallet = emptyWalletAt('2027-03-20');
 

@@ -33,20 +33,22 @@ function packCredits(purchase: Purchase | undefined): number {
 function bestSubscription(purchases: Purchase[], now: Date): Subscription | undefined {
   const access = (subscription: Subscription) =>
     ['expired', 'grace', 'active'].indexOf(currentStatus({ ...subscription, now }));
+  const start = ({ periodStart, periodEnd }: Subscription) => (periodStart ?? periodEnd).getTime();
   return purchases
     .filter((purchase) => purchase.kind === 'subscription')
-    .sort((a, b) => access(a) - access(b) || a.periodStart.getTime() - b.periodStart.getTime())
+    .sort((a, b) => access(a) - access(b) || start(a) - start(b))
     .at(-1);
 }
 
 function follow(wallet: Wallet, subscription: Subscription): void {
   const { plan, status, periodStart, periodEnd, willRenew, paid } = subscription;
-
-  // Otherwise switching back and forth would refill the allowance for nothing.
-  const cutsPeriodShort = wallet.periodEnd !== null && periodStart < wallet.periodEnd;
-  const isFreeSwitch = !paid && plan !== wallet.plan && cutsPeriodShort;
-  if (isFreeSwitch && !isGranted(wallet, periodStart)) wallet.grantedFor = periodStart;
-
+  if (periodStart && !paid) skipEarlyGrant(wallet, periodStart);
   Object.assign(wallet, { plan, status, periodStart, periodEnd, willRenew });
   settleAllowance(wallet);
+}
+
+/** Changing plan, or canceling and subscribing again, must not refill the allowance for free. */
+function skipEarlyGrant(wallet: Wallet, periodStart: Date): void {
+  const cutsPeriodShort = wallet.periodEnd !== null && periodStart < wallet.periodEnd;
+  if (cutsPeriodShort && !isGranted(wallet, periodStart)) wallet.grantedFor = periodStart;
 }

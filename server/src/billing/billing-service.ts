@@ -14,11 +14,12 @@ const Subscription = Bought.extend({
   plan: PaidPlan,
   /** A refunded subscription is an expired one. */
   status: z.enum(['active', 'grace', 'expired']),
-  periodStart: z.coerce.date(),
+  /** Null in a grace that the provider shows without the paid period before it. */
+  periodStart: z.coerce.date().nullable(),
   /** Grace runs from here. */
   periodEnd: z.coerce.date(),
   willRenew: z.boolean(),
-  /** False until money has been taken for it, as after an immediate change of plan. */
+  /** False until money has been taken for it, as when it replaces another in mid-period. */
   paid: z.boolean(),
 });
 export type Subscription = z.infer<typeof Subscription>;

@@ -73,6 +73,16 @@ test('a change of plan that takes no payment grants nothing', async () => {
   });
 });
 
+test('the account counts every pack that has been bought, even a refunded one', async () => {
+  const user = await server.subscriber();
+  await user.billing('buy-pack', { credits: 300 });
+  await user.billing('refund-pack');
+
+  await user.billing('buy-pack', { credits: 100 });
+
+  expect((await user.account()).packsBought).toBe(2);
+});
+
 test('a refunded pack is taken back once', async () => {
   const user = await used();
   await user.billing('buy-pack', { credits: 300 });

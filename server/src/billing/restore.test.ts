@@ -13,6 +13,12 @@ async function oldPhone() {
   return user;
 }
 
+async function newPhoneWithPack() {
+  const user = await server.newUser();
+  await user.billing('buy-pack', { credits: 1000 });
+  return user;
+}
+
 async function restore(from, onto) {
   const user = onto ?? (await server.newUser());
   await user.billing('restore', { storeAccount: from.id });
@@ -69,15 +75,32 @@ test("phones that share a wallet cannot read each other's jobs", async () => {
   expect((await (await restore(old)).request('GET', `/v1/jobs/${id}`)).status).toBe(404);
 });
 
-test("the new phone's own pack is added once, with its ledger entry", async () => {
-  const [old, newcomer] = [await oldPhone(), await server.newUser()];
-  await newcomer.billing('buy-pack', { credits: 1000 });
+test("the new phone's own pack is added once", async () => {
+  const [old, newcomer] = [await oldPhone(), await newPhoneWithPack()];
 
   await restore(old, newcomer);
   await restore(old, newcomer);
 
   expect((await newcomer.balance()).packRemaining).toBe(1700);
+});
+
+test("the new phone's own ledger entries are kept", async () => {
+  const [old, newcomer] = [await oldPhone(), await newPhoneWithPack()];
+
+  await restore(old, newcomer);
+
   expect((await newcomer.ledger())[0]).toMatchObject({ type: 'pack', amount: 1000 });
+});
+
+test("Restore does not bring back the allowance of the new phone's refunded plan", async () => {
+  const old = await oldPhone();
+  server.clock.advance({ days: 1 });
+  const newcomer = await server.subscriber();
+  await newcomer.billing('expire');
+
+  await restore(old, newcomer);
+
+  expect(await newcomer.balance()).toMatchObject(HELD);
 });
 
 test('a job that is running during Restore is refunded to the joined wallet', async () => {

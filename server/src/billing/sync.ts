@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { saveWallet } from '../credits/wallet-store.ts';
+import { countUp, windowEnd } from '../db/counters.ts';
 import type { Trx } from '../db/database.ts';
 import type { Services } from '../services.ts';
 import { applyPurchases } from './apply-purchases.ts';
@@ -18,11 +19,19 @@ export async function syncCustomer(services: Services, customerId: string): Prom
 }
 
 export async function syncDueCustomers(services: Services): Promise<void> {
+  if (!(await takeTurn(services))) return;
   for (let count = 0; count < READS_PER_SWEEP; count++) {
     const read = await beginDueRead(services.db, services.now());
     if (!read) return;
     await sync(services, read);
   }
+}
+
+/** False if another instance has already swept this second. */
+async function takeTurn({ db, limits, now }: Services): Promise<boolean> {
+  const { max, windowMs } = limits.billingSweeps;
+  const resetsAt = windowEnd(now(), windowMs);
+  return (await countUp(db, { name: 'billingSweeps', amount: 1, resetsAt })) <= max;
 }
 
 async function sync({ db, billing, now }: Services, read: Read): Promise<void> {
@@ -38,6 +47,7 @@ async function sync({ db, billing, now }: Services, read: Read): Promise<void> {
       .where('walletId', '=', wallet.id)
       .execute();
 
+    // A read that began after this one may have finished first.
     const readSince = new Set(
       rows.filter((row) => row.readNumber > read.number).map(({ id }) => id),
     );

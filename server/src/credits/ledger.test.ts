@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { LedgerPage } from '@multitool/contract';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { question } from '../../../test/support/held-text.ts';
+import { newJob } from '../../../test/support/new-job.ts';
 import { serverForFile } from '../../../test/support/test-server.ts';
 import { AppError } from '../errors.ts';
 import { endJob } from '../jobs/end-job.ts';
@@ -18,8 +18,8 @@ async function wholeLedger(user, cursor = '') {
 /** Things that can happen to a wallet. Each takes a number from 1 to 400 to vary it. */
 const STEPS = {
   async spend(user, costCredits, jobs) {
-    const job = { id: randomUUID(), userId: user.id, tool: 'tts', language: 'en', costCredits };
-    await openJob(server.services, { ...job, status: 'running' }).then(
+    const job = newJob(user, { costCredits });
+    await openJob(server.services, job).then(
       () => jobs.push(job),
       (refusal) => expect(refusal).toBeInstanceOf(AppError),
     );

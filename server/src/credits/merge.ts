@@ -1,5 +1,6 @@
+import { allowsTools } from '@multitool/contract';
 import { collectPackDebt } from './packs.ts';
-import { isGranted } from './plan.ts';
+import { currentStatus, isGranted } from './plan.ts';
 import { addToTally, tally } from './tallies.ts';
 import type { Wallet } from './wallet.ts';
 
@@ -17,6 +18,9 @@ export function mergeWallet(kept: Wallet, merged: Wallet): void {
     kept.grantedFor = merged.grantedFor;
     kept.allowanceWithheld = merged.allowanceWithheld;
   }
+  // What one plan lost by lapsing must not come back because the other is in force.
+  if ([kept, merged].map(currentStatus).some(allowsTools)) kept.allowanceWithheld = 0;
+
   for (const name of ['refunds', 'outlines', 'sandbox'] as const) {
     addToTally(kept, name, tally(merged, name));
   }

@@ -1,7 +1,8 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Database, Trx } from '../db/database.ts';
 import { AppError } from '../errors.ts';
 import { settleAllowance } from './allowance.ts';
+import { savingWallets } from './saving-wallets.ts';
 import type { Wallet, WalletRow } from './wallet.ts';
 
 const WALLET_COLUMNS = [
@@ -51,41 +52,8 @@ export async function readWallet(db: Database, userId: string, now: Date): Promi
 
 /** Saves a wallet that this transaction has locked. */
 export async function saveWallet(trx: Trx, wallet: Wallet): Promise<void> {
-  const { rows } = await sql`${savingWallet(wallet)} select id from saved`.execute(trx);
+  const { rows } = await sql`${savingWallets([wallet])} select place from saved`.execute(trx);
   if (rows.length === 0) throw gone();
-}
-
-/**
- * A `with` clause that saves a wallet and its new entries, unless its row has changed since it was
- * read. `saved` then has no row, so that the rest of the statement can write nothing either.
- */
-export function savingWallet(wallet: Wallet): RawBuilder<unknown> {
-  return sql`
-    with saved as (
-      update wallets set
-        plan = ${wallet.plan},
-        status = ${wallet.status},
-        period_start = ${wallet.periodStart},
-        period_end = ${wallet.periodEnd},
-        will_renew = ${wallet.willRenew},
-        sandbox = ${wallet.sandbox},
-        allowance_id = ${wallet.allowanceId},
-        granted_for = ${wallet.grantedFor},
-        allowance_remaining = ${wallet.allowanceRemaining},
-        allowance_withheld = ${wallet.allowanceWithheld},
-        pack_remaining = ${wallet.packRemaining},
-        pack_debt = ${wallet.packDebt},
-        tallies = ${wallet.tallies},
-        suspended_at = ${wallet.suspendedAt},
-        updated_at = ${wallet.updatedAt}
-      where id = ${wallet.id} and xmin = ${wallet.version}
-      returning id
-    ), entries as (
-      insert into ledger (wallet_id, type, amount, tool, job_id, at)
-      select saved.id, entry.*, ${wallet.now}
-      from saved, json_to_recordset(${JSON.stringify(wallet.newEntries)})
-        as entry (type text, amount integer, tool text, "jobId" uuid)
-    )`;
 }
 
 export function selectWallets(db: Database) {

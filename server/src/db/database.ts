@@ -8,7 +8,7 @@ import type { JobTables } from './tables/jobs.ts';
 import type { MediaTables } from './tables/media.ts';
 import type { ReportTables } from './tables/reports.ts';
 
-export interface Schema
+interface Schema
   extends CreditTables, IdentityTables, BillingTables, JobTables, MediaTables, ReportTables {}
 
 export type Database = Kysely<Schema>;

@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { FOREIGN_KEY_VIOLATION } from './error-codes.ts';
 
 const CODE_PREFIXES = [
   '08', // A connection fault
-  '23503', // A row's parent was deleted meanwhile
+  FOREIGN_KEY_VIOLATION, // A row's parent was deleted meanwhile
   '25006', // A failover has left us on a standby
   '25P03', // A transaction stood idle for too long
   '40P01', // A deadlock

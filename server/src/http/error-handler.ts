@@ -11,7 +11,6 @@ const STATUS: Record<ErrorCode, number> = {
   not_enough_credits: 402,
   suspended: 403,
   not_found: 404,
-  conflict: 409,
   too_large: 413,
   unsupported_media: 415,
   refused: 422,

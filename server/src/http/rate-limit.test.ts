@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { question } from '../../../test/support/held-text.ts';
+import { sendReport } from '../../../test/support/reports.ts';
+import { jpeg } from '../../../test/support/sample-files.ts';
 import { instanceBeside, serverForFile } from '../../../test/support/test-server.ts';
 
 const ONCE = { max: 1, windowMs: 60_000 };
-const limits = { installs: ONCE, jobs: ONCE };
+const limits = { installs: ONCE, jobs: ONCE, filesWithoutPlan: ONCE };
 const server = serverForFile({ limits });
 
 beforeEach(() => server.clock.advance({ minutes: 1 }));
@@ -54,4 +56,33 @@ test('a repeat of a job is answered past the limit', async () => {
   const job = await user.runJob('chat', question());
 
   expect((await user.putJob('chat', question(), job.id)).body).toEqual(job);
+});
+
+describe("once an install without a plan has used up its address's files", () => {
+  // Registers users, which the server under test allows only once.
+  let unlimited;
+
+  beforeEach(async () => {
+    unlimited = await instanceBeside(server);
+    await (await server.newUser()).upload(await jpeg());
+  });
+
+  test('a new install there cannot upload', async () => {
+    const user = (await unlimited.newUser()).on(server);
+
+    expect((await user.request('POST', '/v1/uploads', await jpeg())).status).toBe(429);
+  });
+
+  test('a new install there cannot attach a file to a report', async () => {
+    const user = (await unlimited.newUser()).on(server);
+    const { id } = await sendReport(user);
+
+    expect((await user.request('PUT', `/v1/reports/${id}/media`, await jpeg())).status).toBe(429);
+  });
+
+  test('a subscriber there can still upload', async () => {
+    const user = (await unlimited.subscriber()).on(server);
+
+    expect((await user.request('POST', '/v1/uploads', await jpeg())).status).toBe(200);
+  });
 });

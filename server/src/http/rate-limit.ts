@@ -17,6 +17,14 @@ export function rateLimitByAddress(context: Context, name: keyof RateLimits) {
   return (request: FastifyRequest) => countRequest(context, name, networkOf(request.ip));
 }
 
+/** Anyone can have a new install, with a new quota, so files from outside a plan count by address. */
+export function limitFilesWithoutPlan(context: Context) {
+  const countByAddress = rateLimitByAddress(context, 'filesWithoutPlan');
+  return async (request: FastifyRequest) => {
+    if (request.user.wallet.plan === 'none') await countByAddress(request);
+  };
+}
+
 export async function countRequest(
   { db, limits, now }: Context,
   name: keyof RateLimits,

@@ -1,7 +1,7 @@
 import type { Database } from '../db/database.ts';
 import { AppError } from '../errors.ts';
 import type { App } from '../http/app.ts';
-import { userFinder, type User } from './users.ts';
+import { findUser, type User } from './users.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -16,12 +16,11 @@ export async function authenticated(
   db: Database,
   addRoutes: (scope: App) => void | Promise<void>,
 ): Promise<void> {
-  const findUser = userFinder(db);
   await app.register(async (scope: App) => {
     scope.decorateRequest('user');
     scope.addHook('onRequest', async (request) => {
       const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-      const user = token && (await findUser(token));
+      const user = token && (await findUser(db, token));
       if (!user) throw new AppError('unauthorized', 'The token is missing or unknown');
       request.user = user;
     });

@@ -1,8 +1,9 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { InstallRequest, Registration } from '@multitool/contract';
-import type { InferResult } from 'kysely';
+import { sql } from 'kysely';
 import { selectWallets } from '../credits/wallet-store.ts';
 import type { WalletRow } from '../credits/wallet.ts';
+import { batched } from '../db/batch.ts';
 import type { Database } from '../db/database.ts';
 import { PREPARED } from '../db/prepared.ts';
 
@@ -36,22 +37,26 @@ export async function register(
   return { token, anonUserId: user.id };
 }
 
-/** Every request runs this query, so it is built once. */
-export function userFinder(db: Database): (token: string) => Promise<User | undefined> {
-  const query = selectWallets(db)
-    .innerJoin('users', 'users.walletId', 'wallets.id')
-    .select(['users.id as userId', 'locale'])
-    .where('tokenHash', '=', '')
-    .modifyEnd(PREPARED)
-    .compile();
+/** The user whose token this is. */
+export const findUser = batched(findUsers);
 
-  return async (token) => {
-    const parameters = [hash('sha256', token)];
-    const [row] = (
-      await db.executeQuery<InferResult<typeof query>[number]>({ ...query, parameters })
-    ).rows;
-    return row && { id: row.userId, locale: row.locale, wallet: row };
-  };
+async function findUsers(db: Database, tokens: readonly string[]): Promise<(User | undefined)[]> {
+  const hashes = tokens.map((token) => hash('sha256', token));
+  const rows = await selectWallets(db)
+    .innerJoin('users', 'users.walletId', 'wallets.id')
+    .select(['users.id as userId', 'locale', 'tokenHash'])
+    // If PostgreSQL saw how few the hashes are, it would plan the statement anew each time.
+    .where('tokenHash', '=', sql<string>`any(array(select unnest(${hashes}::text[])))`)
+    .modifyEnd(PREPARED)
+    .execute();
+
+  const users = new Map(
+    rows.map(({ tokenHash, userId, locale, ...wallet }) => [
+      tokenHash,
+      { id: userId, locale, wallet },
+    ]),
+  );
+  return hashes.map((tokenHash) => users.get(tokenHash));
 }
 
 /**

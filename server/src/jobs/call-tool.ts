@@ -4,8 +4,8 @@ import { jobMedia } from '../media/job-media.ts';
 import type { Services } from '../services.ts';
 import { TOOLS } from '../tools/tool-table.ts';
 import type { ToolContext } from '../tools/tool.ts';
-import type { Outcome } from './end-job.ts';
 import type { JobRow } from './job-rows.ts';
+import type { Outcome } from './mark-ended.ts';
 import { operationOf } from './operations.ts';
 
 /** Runs a job's tool, and turns whatever it returns or throws into an outcome. */
@@ -21,6 +21,7 @@ export async function callTool<Name extends JobTool>(
     models,
     media: jobMedia(services, job, run.signal),
     language: job.language,
+    now: services.now,
     operation: operationOf(services, job.id),
   };
 

@@ -108,6 +108,15 @@ test('a job that is canceled and failed many times at once is refunded once', as
   expect((await user.ledger()).map(({ type }) => type)).toEqual(['refund', 'spend', 'grant']);
 });
 
+test('jobs that end together each keep their own answer', async () => {
+  const answers = [await answering('Light scatters'), await answering('The Moon pulls')];
+
+  for (const { chat } of answers) chat.call.finish();
+
+  const jobs = await Promise.all(answers.map(({ chat }) => chat.ended()));
+  expect(jobs.map(({ output }) => output)).toEqual(['Light scatters', 'The Moon pulls']);
+});
+
 test.each([
   ['NUL', 'a\0b'],
   ['half of a surrogate pair', 'a\uD83D'],

@@ -1,31 +1,12 @@
-import type { ErrorCode } from '@multitool/contract';
-import { millisecondsInDay } from 'date-fns/constants';
 import { refund } from '../credits/spending.ts';
 import { lockWallet, saveWallet } from '../credits/wallet-store.ts';
 import type { Database, Trx } from '../db/database.ts';
-import { PREPARED } from '../db/prepared.ts';
 import { filesNamedIn, settleOutputs } from '../media/retention.ts';
 import type { Usage } from '../models/model-call.ts';
 import type { Services } from '../services.ts';
 import { countRefund } from './job-limits.ts';
-import {
-  JOB_COLUMNS,
-  requireJob,
-  toJson,
-  updateUnfinished,
-  type JobKey,
-  type JobRow,
-} from './job-rows.ts';
-
-const UNCOLLECTED_OUTPUT_MS = 30 * millisecondsInDay;
-
-export interface Outcome {
-  status: 'succeeded' | 'failed' | 'canceled';
-  errorCode?: ErrorCode;
-  /** If left out, what was last saved stays. */
-  output?: unknown;
-  cutOff?: boolean;
-}
+import { requireJob, type JobKey, type JobRow } from './job-rows.ts';
+import { markEnded, type Outcome } from './mark-ended.ts';
 
 /**
  * The one way that a job ends, and the only code that refunds. A failure gets the job's
@@ -50,28 +31,13 @@ export async function endJob(
   return ended;
 }
 
-function markEnded(db: Database, job: JobKey, outcome: Outcome, now: Date) {
-  return updateUnfinished(db, job.id)
-    .set({
-      ...outcome,
-      output: outcome.errorCode === 'refused' ? null : toJson(outcome.output),
-      input: null,
-      stage: null,
-      finishedAt: now,
-      outputExpiresAt: new Date(now.getTime() + UNCOLLECTED_OUTPUT_MS),
-    })
-    .returning([...JOB_COLUMNS, 'reservation'])
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
-}
-
 function markSucceeded(db: Database, job: JobKey, outcome: Outcome, now: Date) {
-  if (filesNamedIn(outcome.output).length === 0) return markEnded(db, job, outcome, now);
+  if (filesNamedIn(outcome.output).length === 0) return markEnded(db, job.id, outcome, now);
   return db.transaction().execute((trx) => markEndedWithFiles(trx, job, outcome, now));
 }
 
 async function markEndedWithFiles(trx: Trx, job: JobKey, outcome: Outcome, now: Date) {
-  const ended = await markEnded(trx, job, outcome, now);
+  const ended = await markEnded(trx, job.id, outcome, now);
   if (ended) await settleOutputs(trx, ended, now);
   return ended;
 }

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { question } from '../../../test/support/held-text.ts';
+import { newJob } from '../../../test/support/new-job.ts';
 import { serverForFile } from '../../../test/support/test-server.ts';
 import { endJob } from './end-job.ts';
 import { openJob } from './open-job.ts';
@@ -14,12 +14,13 @@ const DECK = { tool: 'slides', costCredits: 8 };
 const costing = (costCredits) => ({ tool: 'transcribe', costCredits });
 
 const CANCELED = { status: 'canceled' };
+const DAMAGED = { status: 'failed', errorCode: 'unsupported_media' };
 const REFUSED = { status: 'failed', errorCode: 'refused' };
 const OUR_FAILURE = { status: 'failed', errorCode: 'failed' };
 
 /** Opens a job and ends it. Returns the ended job, or the error that kept it from starting. */
 async function attempt(user, priced, outcome = { status: 'succeeded' }) {
-  const job = { ...priced, id: randomUUID(), userId: user.id, language: 'en', status: 'running' };
+  const job = newJob(user, priced);
   return openJob(server.services, job).then(
     () => endJob(server.services, job, outcome),
     (refusal) => refusal,
@@ -43,13 +44,16 @@ async function tester() {
   return user;
 }
 
-test.each([CANCELED, REFUSED])('past 150 credits refunded as %j, jobs wait', async (outcome) => {
-  const user = await server.subscriber();
+test.each([CANCELED, REFUSED, DAMAGED])(
+  'past 150 credits refunded as %j, jobs wait',
+  async (outcome) => {
+    const user = await server.subscriber();
 
-  await attempt(user, costing(151), outcome);
+    await attempt(user, costing(151), outcome);
 
-  expect((await attempt(user, costing(1))).code).toBe('daily_limit');
-});
+    expect((await attempt(user, costing(1))).code).toBe('daily_limit');
+  },
+);
 
 test('the refund that passes the limit is still paid', async () => {
   const user = await server.subscriber();

@@ -1,4 +1,4 @@
-import { COSTS } from '@multitool/contract';
+import { COSTS, type ErrorCode } from '@multitool/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { requireCredits } from '../credits/spending.ts';
 import { addToTally, tally } from '../credits/tallies.ts';
@@ -16,6 +16,8 @@ const DAILY = {
   sandboxCredits: 500,
   sandboxCreditsInAll: 5_000,
 };
+
+const CAUSED_BY_INPUT = new Set<ErrorCode | null>(['refused', 'unreadable', 'unsupported_media']);
 
 type PricedJob = Pick<JobRow, 'tool' | 'costCredits'>;
 
@@ -50,8 +52,7 @@ export async function countSandboxSpend(trx: Trx, wallet: Wallet, credits: numbe
 }
 
 export function countRefund(wallet: Wallet, job: JobRow): void {
-  const isUsersDoing =
-    job.status === 'canceled' || job.errorCode === 'refused' || job.errorCode === 'unreadable';
+  const isUsersDoing = job.status === 'canceled' || CAUSED_BY_INPUT.has(job.errorCode);
   if (isUsersDoing) addToTally(wallet, 'refunds', job.refundedCredits);
 
   if (job.tool !== 'slides') return;

@@ -1,20 +1,18 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { newJob } from '../../../test/support/new-job.ts';
 import { serverForFile } from '../../../test/support/test-server.ts';
 import { endJob } from './end-job.ts';
 import { requireJob, updateUnfinished } from './job-rows.ts';
-import { leaseRenewer } from './lease.ts';
+import { renewLease } from './lease.ts';
 import { openJob } from './open-job.ts';
 
 const server = serverForFile();
 
 async function runningJob() {
-  const { id: userId } = await server.subscriber();
-  const job = { id: randomUUID(), userId, tool: 'chat', language: 'en', costCredits: 1 };
-  return openJob(server.services, { ...job, status: 'running' });
+  return openJob(server.services, newJob(await server.subscriber()));
 }
 
-const renewTogether = (...jobs) => Promise.all(jobs.map(leaseRenewer(server.services)));
+const renewTogether = (...jobs) => Promise.all(jobs.map((job) => renewLease(server.services, job)));
 const stored = (job) => requireJob(server.db, job);
 
 function whileLocked(job, work) {

@@ -1,15 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { newJob } from '../../../test/support/new-job.ts';
 import { serverForFile } from '../../../test/support/test-server.ts';
 import { endJob } from './end-job.ts';
-import { leaseRenewer } from './lease.ts';
+import { renewLease } from './lease.ts';
 import { openLiveJob, reserveMinute } from './live-minutes.ts';
 
 const server = serverForFile();
 
 async function inSecondMinute(wallet) {
   const user = await server.subscriber(wallet);
-  const call = { id: randomUUID(), userId: user.id, tool: 'voice', language: 'en' };
+  const call = newJob(user, { tool: 'voice' });
   await openLiveJob(server.services, call);
   await reserveMinute(server.services, call, 2);
   return { user, call };
@@ -40,14 +40,19 @@ test('a call that has ended is charged no more', async () => {
   expect(await user.credits()).toBe(498);
 });
 
-test('a call whose process died gets its last minute back, and keeps its transcript', async () => {
+/** A call in its second minute, whose process saved a transcript and then died. */
+async function sweptCall(output) {
   const { user, call } = await inSecondMinute();
-  const output = { turns: ['Hello'] };
-  const renewLease = leaseRenewer(server.services);
-  await renewLease({ id: call.id, output });
-
+  await renewLease(server.services, { id: call.id, output });
   server.clock.advance({ seconds: 20 });
   await server.sweep('jobs');
+  return user.job(call.id);
+}
 
-  expect(await user.job(call.id)).toMatchObject({ costCredits: 2, refundedCredits: 1, output });
+test('a call whose process died gets its last minute back', async () => {
+  expect(await sweptCall({ turns: [] })).toMatchObject({ costCredits: 2, refundedCredits: 1 });
+});
+
+test('a call whose process died keeps its transcript', async () => {
+  expect((await sweptCall({ turns: ['Hello'] })).output).toEqual({ turns: ['Hello'] });
 });

@@ -12,7 +12,8 @@ import type { Runner } from './runner.ts';
 import { startJob } from './start-job.ts';
 import { watchJob } from './watch-job.ts';
 
-const schema = { params: z.object({ jobId: z.guid() }) };
+// In lower case, as PostgreSQL gives it back.
+const schema = { params: z.object({ jobId: z.guid().toLowerCase() }) };
 
 // Holds the longest notes, even if a client escapes every character.
 const BODY_LIMIT = 2 * MEGABYTE;

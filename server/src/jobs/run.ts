@@ -5,9 +5,10 @@ import type { Usage } from '../models/model-call.ts';
 import type { Services } from '../services.ts';
 import { TOOLS } from '../tools/tool-table.ts';
 import { callTool } from './call-tool.ts';
-import { endJob, type Outcome } from './end-job.ts';
+import { endJob } from './end-job.ts';
 import type { JobRow } from './job-rows.ts';
-import { RENEW_EVERY_MS, type RenewLease } from './lease.ts';
+import { RENEW_EVERY_MS, renewLease } from './lease.ts';
+import type { Outcome } from './mark-ended.ts';
 import { gatherProgress, storedWork, type WorkSoFar } from './progress.ts';
 
 /** A job that this process is working on. */
@@ -20,12 +21,7 @@ export interface Run {
   giveUp: () => void;
 }
 
-export function startRun(
-  services: Services,
-  job: JobRow,
-  request: JobRequest,
-  renewLease: RenewLease,
-): Run {
+export function startRun(services: Services, job: JobRow, request: JobRequest): Run {
   const { log, now } = services;
   const work: WorkSoFar = { stage: null, text: '', parts: [] };
   const events: Run['events'] = new EventEmitter();
@@ -62,8 +58,9 @@ export function startRun(
 
   async function renew() {
     try {
+      const standing = await renewLease(services, { id: job.id, ...storedWork(work) });
       // If the job has ended elsewhere, this only stops the tool.
-      if ((await renewLease({ id: job.id, ...storedWork(work) })) !== 'held') cancel();
+      if (standing !== 'held') cancel();
     } catch (error) {
       log.warn({ jobId: job.id, err: error }, 'lease could not be renewed');
     }

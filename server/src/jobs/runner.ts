@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import type { JobRequest } from '@multitool/contract';
 import type { Services } from '../services.ts';
 import type { JobRow } from './job-rows.ts';
-import { leaseRenewer } from './lease.ts';
 import { startRun, type Run } from './run.ts';
 
 /** The jobs that this process is working on. */
@@ -16,11 +15,10 @@ export interface Runner {
 
 export function createRunner(services: Services): Runner {
   const runs = new Map<string, Run>();
-  const renewLease = leaseRenewer(services);
   return {
     start(job, request) {
       // After a long outage, the queue can offer a job back to the process that still has it.
-      const run = runs.get(job.id) ?? startRun(services, job, request, renewLease);
+      const run = runs.get(job.id) ?? startRun(services, job, request);
       runs.set(job.id, run);
       run.events.once('end', () => runs.delete(job.id));
       return run;

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { newJob } from '../../../test/support/new-job.ts';
 import { serverForFile } from '../../../test/support/test-server.ts';
 import { lockWallet } from '../credits/wallet-store.ts';
 import { openJob } from './open-job.ts';
@@ -9,8 +9,7 @@ const server = serverForFile();
 /** A subscriber with a job that was charged, and that no process is running. */
 async function userWithAbandonedJob() {
   const user = await server.subscriber();
-  const job = { id: randomUUID(), userId: user.id, tool: 'chat', language: 'en', costCredits: 1 };
-  await openJob(server.services, { ...job, status: 'running' });
+  await openJob(server.services, newJob(user));
   server.clock.advance({ seconds: 20 });
   return user;
 }

@@ -2,7 +2,7 @@ import { callEndOf, languageOf, type CallStart } from '@multitool/contract';
 import { isPassingFault } from '../db/passing-faults.ts';
 import { AppError } from '../errors.ts';
 import { countRequest } from '../http/rate-limit.ts';
-import { userFinder } from '../identity/users.ts';
+import { findUser } from '../identity/users.ts';
 import { findJob } from '../jobs/job-rows.ts';
 import { openLiveJob } from '../jobs/live-minutes.ts';
 import type { Services } from '../services.ts';
@@ -38,8 +38,7 @@ async function readStart(phone: PhoneLine): Promise<CallStart> {
 
 /** Opens the call and pays for its first minute, unless an earlier socket has. */
 async function joinCall(services: Services, start: CallStart): Promise<HeldCall> {
-  const findUser = userFinder(services.db);
-  const user = await findUser(start.token);
+  const user = await findUser(services.db, start.token);
   if (!user) throw new AppError('unauthorized', 'The token is unknown');
   // Each socket opens a connection to the model, so rejoining is limited as starting is.
   await countRequest(services, 'jobs', user.id);

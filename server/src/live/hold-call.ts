@@ -25,7 +25,7 @@ interface Caller {
  * so that the phone can come back, and so that its absence is not refunded as our failure.
  */
 export async function holdCall(services: Services, call: HeldCall, caller: Caller): Promise<void> {
-  const { log, models } = services;
+  const { log, models, now } = services;
   const { setup, phone, leaving } = caller;
   const { id: jobId, language } = call.job;
   const { promise: stopped, resolve: stop } = Promise.withResolvers<EndReason | 'handed_over'>();
@@ -71,6 +71,7 @@ export async function holdCall(services: Services, call: HeldCall, caller: Calle
     setup,
     phone,
     language,
+    now,
     meter,
     transcript,
     onFailure,

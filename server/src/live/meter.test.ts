@@ -113,7 +113,7 @@ describe('refunds', () => {
     expect(await call.next('ended')).toMatchObject({ reason: 'busy', refundedCredits: 1 });
   });
 
-  test('a refusal ends the call and refunds its minute', async () => {
+  test('a call that ends in a refusal is refunded its minute', async () => {
     const { call } = await talking();
 
     call.model.emit({ type: 'blocked' });

@@ -14,35 +14,46 @@ type Listener = (event: LiveEvent) => void;
  * and answer it, and such a turn is neither shown nor spoken.
  */
 export function noiseGate(listener: Listener): Listener {
-  const held: LiveEvent[] = [];
-  const passed = new Set<LiveEvent['type']>();
+  let turn = newTurn();
 
   function pass(event: LiveEvent) {
-    passed.add(event.type);
+    if (event.type === 'reply') turn.hasReply = true;
+    if (event.type === 'interrupted') turn.isInterrupted = true;
     listener(event);
+  }
+
+  function hold(event: LiveEvent) {
+    if (event.type !== 'interrupted' && turn.held.length < MOST_HELD_EVENTS) turn.held.push(event);
   }
 
   function hear(event: LiveEvent & { type: 'heard' }) {
     const text = event.text.replace(SOUND_LABEL, '');
-    const isSpeech = passed.has('heard') ? text !== '' : WORD.test(text);
-    if (isSpeech) [{ ...event, text }, ...held.splice(0)].forEach(pass);
+    turn.hasWords ||= WORD.test(text);
+    if (!turn.hasWords || text === '') return;
+    pass({ ...event, text });
+    for (const held of turn.held.splice(0)) pass(held);
   }
 
   function endTurn() {
     // A clatter, or the speaker going on, only puts the reply off. It still belongs to this turn.
-    if (passed.delete('interrupted') && !passed.has('reply')) {
+    if (turn.isInterrupted && !turn.hasReply) {
+      turn.isInterrupted = false;
       pass({ type: 'heard', text: ' ' });
-      return;
+    } else {
+      pass({ type: 'turn_end' });
+      turn = newTurn();
     }
-    listener({ type: 'turn_end' });
-    passed.clear();
-    held.length = 0;
   }
 
   return (event) => {
     if (event.type === 'heard') hear(event);
     else if (event.type === 'turn_end') endTurn();
-    else if (passed.has('heard') || event.type === 'blocked') pass(event);
-    else if (event.type !== 'interrupted' && held.length < MOST_HELD_EVENTS) held.push(event);
+    else if (turn.hasWords || event.type === 'blocked') pass(event);
+    else hold(event);
   };
+}
+
+function newTurn() {
+  const held: LiveEvent[] = [];
+  return { held, hasWords: false, hasReply: false, isInterrupted: false };
 }

@@ -1,6 +1,6 @@
 import type { CallTurn, EndReason } from '@multitool/contract';
 import { AppError } from '../errors.ts';
-import type { Outcome } from '../jobs/end-job.ts';
+import type { Outcome } from '../jobs/mark-ended.ts';
 import type { Usage } from '../models/model-call.ts';
 import type { Services } from '../services.ts';
 
@@ -12,7 +12,7 @@ function isFailure(reason: EndReason) {
 export function reasonOf({ log, monitoring }: Services, jobId: string, error: unknown): EndReason {
   const reason = error instanceof AppError ? error.code : 'failed';
   if (isFailure(reason)) log.warn({ jobId, err: error }, 'call failed');
-  if (!(error instanceof AppError)) monitoring.captureError(error, { jobId });
+  if (reason === 'failed') monitoring.captureError(error, { jobId });
   return reason;
 }
 

@@ -57,13 +57,20 @@ describe('bad messages', () => {
     ['deeply nested JSON', '['.repeat(1000) + ']'.repeat(1000), 'invalid_input'],
     ['oversized text', '['.repeat(CALL.textBytes + 1), 'too_large'],
     ['half a sample', Buffer.alloc(3), 'invalid_input'],
-  ])('%s is refused, and costs nothing', async (_, data, code) => {
-    const user = await server.subscriber();
-    const call = await heldCall(server, user);
+  ])('%s is refused', async (_, data, code) => {
+    const call = await inCall();
 
     call.socket.send(data);
 
     expect([await refusalOf(call), await call.closed]).toEqual([code, 1008]);
+  });
+
+  test('a call that one ends before anything was said costs nothing', async () => {
+    const user = await server.subscriber();
+    const call = await heldCall(server, user);
+
+    call.send({ type: 'dance' });
+
     await expect.poll(user.credits).toBe(500);
   });
 

@@ -77,10 +77,16 @@ test("the model's own finding of the language is preferred to a guess from the t
   expect((await call.next('turn')).turn.language).toBe('es');
 });
 
-test('the interpreter is told both languages, and to translate a question and never answer it', async () => {
+test('the interpreter is told both languages', async () => {
   const { model } = await inCall(INTERPRET);
 
-  expect(model.request.instructions).toMatch(/Turkish and Japanese.*question and never answer it/);
+  expect(model.request.instructions).toContain('Turkish and Japanese');
+});
+
+test('the interpreter is told never to answer a question', async () => {
+  const { model } = await inCall(INTERPRET);
+
+  expect(model.request.instructions).toContain('translate a question and never answer it');
 });
 
 test('an opening question is asked once, and not again on rejoining', async () => {

@@ -11,6 +11,7 @@ import type { Transcript } from './transcript.ts';
 interface Relay extends ModelCall {
   setup: CallSetup;
   language: Language;
+  now: () => Date;
   phone: PhoneLine;
   meter: Meter;
   transcript: Transcript;
@@ -29,8 +30,8 @@ export async function relay(model: LiveModel, call: Relay): Promise<EndReason | 
 
   const earlierTurns = call.transcript.latestTurns();
   const onEvent = noiseGate((event) => passToPhone(event, call));
-  const request = { ...instructionsFor(setup, call.language), earlierTurns, onEvent, onFailure };
-  const session = await model.connect(request, call);
+  const role = instructionsFor(setup, call.language, call.now());
+  const session = await model.connect({ ...role, earlierTurns, onEvent, onFailure }, call);
   phone.send({ type: 'ready', turns: earlierTurns });
   if (setup.tool === 'voice' && setup.opening && earlierTurns.length === 0) {
     onEvent({ type: 'heard', text: setup.opening });

@@ -54,6 +54,12 @@ export async function keepFile(db: Database, id: string, until: Date | null): Pr
     .execute();
 }
 
+/** The row goes last, so that a file that the store would not delete is not forgotten. */
+export async function deleteFile({ db, media }: MediaContext, id: string): Promise<void> {
+  await media.store.remove(id);
+  await db.deleteFrom('files').where('id', '=', id).execute();
+}
+
 /** The start of a query for those of a user's files that will still be there at a time. */
 export function filesOf(db: Database, userId: string, at: Date) {
   return db

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { open, readdir, rm, stat } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { LIMITS, MEGABYTE } from '@multitool/contract';
 import { millisecondsInHour } from 'date-fns/constants';
 import type { FileTypeResult } from 'file-type';
@@ -13,6 +15,11 @@ export interface IncomingFile {
   size: number;
   /** Read from the bytes. */
   type: FileTypeResult | undefined;
+}
+
+/** The whole of a file that is shorter. */
+export function lastBytes({ path, size }: IncomingFile, count: number): Promise<Buffer> {
+  return buffer(createReadStream(path, { start: Math.max(0, size - count) }));
 }
 
 /** Streams a request's body to disk, lends it to `use`, and then deletes it. */

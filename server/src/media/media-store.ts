@@ -4,7 +4,7 @@ import type { Readable } from 'node:stream';
 export type Content = Buffer | { path: string; size: number };
 
 /** Both ends count, as in an HTTP range. */
-export interface ByteRange {
+interface ByteRange {
   start: number;
   end: number;
 }

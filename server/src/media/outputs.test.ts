@@ -1,7 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { heldTool } from '../../../test/support/held-tool.ts';
 import { silence } from '../../../test/support/sample-files.ts';
-import { filesLeftAfter } from '../../../test/support/stored-files.ts';
+import { filesLeftAfter, mediaOfJob } from '../../../test/support/stored-files.ts';
 import { serverForFile } from '../../../test/support/test-server.ts';
 
 const server = serverForFile();
@@ -24,6 +24,17 @@ async function finishedReading() {
   await reading.ended();
   return { receive: () => user.received(reading.id) };
 }
+
+const saveOutput = async (bytes) =>
+  mediaOfJob(server, await server.newUser()).saveOutput('out', bytes);
+
+test("an output's extension is read from its bytes", async () => {
+  expect(await saveOutput(sound)).toMatch(/\/out\.wav$/);
+});
+
+test.each(['', '<html>Bad gateway</html>', '%PDF-1.7'])('an output of "%s" fails', async (text) => {
+  await expect(saveOutput(Buffer.from(text))).rejects.toMatchObject({ code: 'failed' });
+});
 
 test('an output that no phone collects waits 30 days', async () => {
   await finishedReading();

@@ -60,12 +60,29 @@ test('a JPEG with stray bytes between its parts, as some cameras write, is accep
   expect(await asTheModelSeesIt(flawed)).toMatchObject({ width: 64, height: 48 });
 });
 
-test.each(['jpeg', 'png', 'webp'])('half of a %s is refused as damaged', async (format) => {
-  const whole = await picture({ width: 800, height: 600 }).toFormat(format).toBuffer();
+test.each([
+  ['jpeg', {}],
+  ['jpeg', { progressive: true }],
+  ['png', {}],
+  ['webp', {}],
+])('half of a %s with %j is refused as damaged', async (format, options) => {
+  const whole = await picture({ width: 800, height: 600 }).toFormat(format, options).toBuffer();
 
   const refusal = await refusalOf(whole.subarray(0, whole.length / 2));
 
   expect(refusal).toMatchObject({ code: 'unsupported_media', flaw: 'damaged' });
+});
+
+test('a progressive JPEG that is damaged inside costs no credit', async () => {
+  const UNKNOWN_MARKER = 0xff02;
+  const damaged = await picture().jpeg({ progressive: true }).toBuffer();
+  damaged.writeUInt16BE(UNKNOWN_MARKER, damaged.lastIndexOf('ffda', 'hex'));
+  const user = await server.subscriber();
+  const { id: uploadId } = await user.upload(damaged);
+
+  const job = await user.runJob('edit', { uploadId, prompt: 'Make it dusk' });
+
+  expect(job).toMatchObject({ errorCode: 'unsupported_media', costCredits: 5, refundedCredits: 5 });
 });
 
 test('a small file that claims billions of pixels is refused by its header', async () => {

@@ -1,6 +1,11 @@
-import { MkvOutputFormat } from 'mediabunny';
+import { MkvOutputFormat, OggOutputFormat } from 'mediabunny';
 import { expect, test } from 'vitest';
-import { silence, videoWithoutSound } from '../../../test/support/sample-files.ts';
+import {
+  compressedSilence,
+  padded,
+  silence,
+  videoWithoutSound,
+} from '../../../test/support/sample-files.ts';
 import { mediaOfJob } from '../../../test/support/stored-files.ts';
 import { serverForFile } from '../../../test/support/test-server.ts';
 
@@ -74,6 +79,40 @@ test("a dictaphone's compressed WAV is not called damaged", async () => {
   wav.writeUInt16LE(IMA_ADPCM, wav.indexOf('fmt ') + 8);
 
   expect((await answerTo(wav)).error.message).toBe('The non-PCM WAV format is not supported');
+});
+
+const opusInOgg = () => compressedSilence(20, { format: new OggOutputFormat(), codec: 'opus' });
+
+/** 24 seconds, in frames of 96 bytes. */
+function silentMp3(channels) {
+  const header = Buffer.of(0xff, 0xfb, 0x14, channels === 'mono' ? 0xc0 : 0);
+  return Buffer.concat(Array(1000).fill(padded(header, 96)));
+}
+
+test('an Ogg recording is measured', async () => {
+  expect((await answerTo(await opusInOgg())).durationSeconds).toBeCloseTo(20, 1);
+});
+
+test('joined Ogg recordings are refused, not cut after the first', async () => {
+  const { error } = await answerTo(Buffer.concat([await opusInOgg(), await opusInOgg()]));
+
+  expect(error).toMatchObject({ code: 'unsupported_media', flaw: 'joined' });
+});
+
+test('joined MP3s that differ are refused, not cut after the first', async () => {
+  const { error } = await answerTo(Buffer.concat([silentMp3('stereo'), silentMp3('mono')]));
+
+  expect(error).toMatchObject({ code: 'unsupported_media', flaw: 'joined' });
+});
+
+test('joined MP3s that are alike are measured as one', async () => {
+  const upload = await answerTo(Buffer.concat([silentMp3('mono'), silentMp3('mono')]));
+
+  expect(upload.durationSeconds).toBeCloseTo(48, 1);
+});
+
+test('padding after an MP3 is not taken for another recording', async () => {
+  expect((await answerTo(padded(silentMp3('mono'), 200_000))).durationSeconds).toBeCloseTo(24, 1);
 });
 
 test('a playlist is not followed to the files that it names', async () => {

@@ -7,7 +7,7 @@ export function unsupportedFormat(format: string | undefined): AppError {
   return new AppError('unsupported_media', message, { format });
 }
 
-export function damagedFile(format: string | undefined): AppError {
+export function damagedFile(format?: string): AppError {
   return new AppError('unsupported_media', 'The file is damaged or incomplete', {
     format,
     flaw: 'damaged',
@@ -18,5 +18,12 @@ export function noSound(format: string | undefined): AppError {
   return new AppError('unsupported_media', 'The file has no sound track', {
     format,
     flaw: 'no_sound',
+  });
+}
+
+export function joinedRecordings(format: string | undefined): AppError {
+  return new AppError('unsupported_media', 'The file is several recordings joined end to end', {
+    format,
+    flaw: 'joined',
   });
 }

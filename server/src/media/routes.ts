@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { AppError } from '../errors.ts';
 import type { App } from '../http/app.ts';
-import { rateLimit } from '../http/rate-limit.ts';
+import { limitFilesWithoutPlan, rateLimit } from '../http/rate-limit.ts';
 import type { Services } from '../services.ts';
 import { sendFile } from './download.ts';
 import { filesOf } from './files.ts';
@@ -13,9 +13,10 @@ const OutputParams = z.object({ jobId: z.guid(), file: z.string() });
 
 export function mediaRoutes(app: App, services: Services): void {
   const { db, media, now } = services;
+  const onRequest = [rateLimit(services, 'uploads'), limitFilesWithoutPlan(services)];
 
   rawBodyRoutes(app, (scope) => {
-    scope.post('/v1/uploads', { onRequest: rateLimit(services, 'uploads') }, ({ raw, user }) =>
+    scope.post('/v1/uploads', { onRequest }, ({ raw, user }) =>
       withIncomingFile(media.incomingFolder, raw, (file) => saveUpload(services, user.id, file)),
     );
   });

@@ -1,88 +1,69 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import {
-  BufferSource,
-  BufferTarget,
-  EncodedAudioPacketSource,
-  EncodedPacketSink,
-  FlacOutputFormat,
-  Input,
-  Logging,
-  LogLevel,
-  Mp3OutputFormat,
-  Mp4OutputFormat,
-  OggOutputFormat,
-  Output,
-  WavOutputFormat,
-  type AudioCodec,
-  type InputAudioTrack,
-} from 'mediabunny';
+import { LIMITS } from '@multitool/contract';
+import { BufferSource, type InputAudioTrack } from 'mediabunny';
+import { AMR_BANDS, amrWriter } from './amr-writer.ts';
+import { openContainer } from './containers.ts';
+import { copyingWriter } from './copying-writer.ts';
 import type { Recording } from './job-media.ts';
-import { CONTAINERS } from './recordings.ts';
+import { damagedFile } from './refusals.ts';
+import { packetsIn, type Span } from './span-packets.ts';
 
-/** Seconds from the start of a recording. */
-export interface Span {
-  start: number;
-  end: number;
-}
-
-/** A span as a file of its own. It begins with a whole packet, so a little before it was asked to. */
-export interface Cut extends Recording {
+/** Some spans, one after another, as a file of their own. */
+interface Cut extends Recording {
+  /** The time in the recording of its first packet, which can be a little before the first span. */
   startsAt: number;
+  /** Where each span ends in this file. */
+  ends: number[];
 }
 
-/** Copying is all in memory, and would otherwise hold up every stream and call in the process. */
+export type SoundCutter = (...spans: Span[]) => Promise<Cut>;
+
+/** Cutting is all in memory, and would otherwise hold up every stream and call in the process. */
 const PACKETS_PER_TURN = 100;
+// Compressed sound is cut between packets, so one huge packet would be in every span whole.
+const LARGEST_CUT = { seconds: 20 * 60, bytes: 2 * LIMITS.audioBytes };
+const OVERHANG_SECONDS = 5;
 
-function containerFor(codec: AudioCodec) {
-  switch (codec) {
-    case 'aac':
-      return { format: new Mp4OutputFormat(), mimeType: 'audio/m4a' };
-    case 'mp3':
-      return { format: new Mp3OutputFormat(), mimeType: 'audio/mp3' };
-    case 'opus':
-    case 'vorbis':
-      return { format: new OggOutputFormat(), mimeType: 'audio/ogg' };
-    case 'flac':
-      return { format: new FlacOutputFormat(), mimeType: 'audio/flac' };
-    default:
-      return { format: new WavOutputFormat(), mimeType: 'audio/wav' };
-  }
+/** Gives a function that puts spans of a recording's sound into a file with no pictures or tags. */
+export async function soundCutter(recording: Buffer): Promise<SoundCutter> {
+  const track = await openContainer(new BufferSource(recording)).getPrimaryAudioTrack();
+  if (!track) throw damagedFile();
+  return (...spans) => cutSpans(track, spans);
 }
 
-/**
- * Gives a function that copies a span of a recording's sound, without decoding it, into a file of
- * its own with no pictures and no tags. Null for AMR, which cannot be copied.
- */
-export async function soundCutter(recording: Recording) {
-  // Its warnings would land between the lines of our log.
-  Logging.level = LogLevel.Silent;
-  const input = new Input({ source: new BufferSource(recording.bytes), formats: CONTAINERS });
-  const track = await input.getPrimaryAudioTrack();
-  const codec = await track?.getCodec();
-  return track && codec ? (span: Span) => copySpan(track, codec, span) : null;
-}
+async function cutSpans(track: InputAudioTrack, spans: Span[]): Promise<Cut> {
+  const band = AMR_BANDS.get(await track.getInternalCodecId());
+  const writer = band ? amrWriter(band) : await copyingWriter(track);
 
-async function copySpan(track: InputAudioTrack, codec: AudioCodec, span: Span): Promise<Cut> {
-  const { format, mimeType } = containerFor(codec);
-  const output = new Output({ format, target: new BufferTarget() });
-  const copy = new EncodedAudioPacketSource(codec);
-  output.addAudioTrack(copy);
-  await output.start();
-
-  const packets = new EncodedPacketSink(track);
-  const decoderConfig = (await track.getDecoderConfig()) ?? undefined;
   const zero = Math.max(0, await track.getFirstTimestamp());
-  const first = (await packets.getPacket(zero + span.start)) ?? undefined;
-  const shift = first?.timestamp ?? zero;
-  let copied = 0;
-  for await (const packet of packets.packets(first)) {
-    if (packet.timestamp >= zero + span.end) break;
-    await copy.add(packet.clone({ timestamp: packet.timestamp - shift }), { decoderConfig });
-    if (++copied % PACKETS_PER_TURN === 0) await nextTurn();
-  }
-  await output.finalize();
+  const ends: number[] = [];
+  let startsAt: number | undefined;
+  let durationSeconds = 0;
+  let added = 0;
+  let bytes = 0;
+  for (const { start, end } of spans) {
+    let shift: number | undefined;
+    for await (const packet of packetsIn(track, { start: zero + start, end: zero + end })) {
+      bytes += packet.byteLength;
+      if (bytes > LARGEST_CUT.bytes) throw damagedFile();
 
-  const bytes = Buffer.from(output.target.buffer ?? new ArrayBuffer());
-  const startsAt = Math.max(0, shift - zero);
-  return { mimeType, bytes, startsAt, durationSeconds: span.end - startsAt };
+      startsAt ??= Math.max(0, packet.timestamp - zero);
+      shift ??= packet.timestamp - durationSeconds;
+      const timestamp = packet.timestamp - shift;
+      await writer.add(packet.clone({ timestamp }));
+      durationSeconds = timestamp + packet.duration;
+      if (++added % PACKETS_PER_TURN === 0) await nextTurn();
+    }
+    ends.push(durationSeconds);
+  }
+
+  const file = await writer.finish(mostSound(spans, durationSeconds));
+  return { ...file, durationSeconds, startsAt: startsAt ?? 0, ends };
+}
+
+/** The price goes by a file's timestamps, and the provider's by the sound that is really in it. */
+function mostSound(spans: Span[], secondsByTimestamps: number): number {
+  const asked = spans.reduce((sum, { start, end }) => sum + end - start, 0);
+  const expected = Math.min(secondsByTimestamps, asked + OVERHANG_SECONDS);
+  return Math.min(2 * expected + 1, LARGEST_CUT.seconds);
 }

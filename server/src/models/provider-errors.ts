@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { AppError } from '../errors.ts';
+import { AppError, isBusy } from '../errors.ts';
 
 const BACKOFF_MS = 1000;
 
@@ -22,7 +22,7 @@ export async function retryOnceIfBusy<Reply>(
   try {
     return await attempt();
   } catch (error) {
-    if (!(error instanceof AppError && error.code === 'busy')) throw error;
+    if (!isBusy(error)) throw error;
     await sleep(BACKOFF_MS * (1 + Math.random()), undefined, { signal });
     return attempt();
   }

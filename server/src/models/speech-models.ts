@@ -16,7 +16,7 @@ export interface Word {
   speaker: number | null;
 }
 
-export interface TranscriptionReply {
+interface TranscriptionReply {
   finish: FinishReason;
   words: Word[];
 }

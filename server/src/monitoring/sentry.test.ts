@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { dial } from '../../../test/support/calls.ts';
 import { question } from '../../../test/support/held-text.ts';
 import { loopbackSentry } from '../../../test/support/loopback-sentry.ts';
 import { jpeg } from '../../../test/support/sample-files.ts';
@@ -33,10 +34,15 @@ test('a job is timed under its tool, with its id', async () => {
   });
 });
 
-test("a refused job's trace says so, and no error is reported", async () => {
-  const { span, errors } = await sentAfter((user) => user.runJob('chat', question('#refuse')));
+test("a refused job's trace says so", async () => {
+  const { span } = await sentAfter((user) => user.runJob('chat', question('#refuse')));
 
   expect(span('job chat').attributes['error.type'].value).toBe('refused');
+});
+
+test('a refused job is not reported as an error', async () => {
+  const { errors } = await sentAfter((user) => user.runJob('chat', question('#refuse')));
+
   expect(errors()).toEqual([]);
 });
 
@@ -52,6 +58,16 @@ test('each request is sampled by itself', async () => {
 
 test("a failed job is reported with the job's id", async () => {
   const { errors, result } = await sentAfter((user) => user.runJob('chat', question('#fail')));
+
+  expect(errors()).toMatchObject([{ tags: { jobId: result.id } }]);
+});
+
+test('a call that the provider fails is reported', async () => {
+  const { errors, result } = await sentAfter(async (user, server) => {
+    const call = await dial(server, user, { setup: { tool: 'voice', opening: '#fail' } });
+    await call.next('ended');
+    return call;
+  });
 
   expect(errors()).toMatchObject([{ tags: { jobId: result.id } }]);
 });

@@ -1,9 +1,8 @@
 import type { Database } from '../db/database.ts';
 import { AppError } from '../errors.ts';
-import { unsettled, type MediaContext } from '../media/files.ts';
-import { deleteFile } from '../media/retention.ts';
+import { deleteFile, unsettled, type MediaContext } from '../media/files.ts';
 
-const noSuchReport = () => new AppError('not_found', 'No such report');
+export const noSuchReport = () => new AppError('not_found', 'No such report');
 
 /** Oldest first. */
 export function openReports(db: Database) {

@@ -1,11 +1,11 @@
 import type { ReportRequest } from '@multitool/contract';
 import type { Database } from '../db/database.ts';
 import { AppError } from '../errors.ts';
-import { keepFile, storeFile, type MediaContext } from '../media/files.ts';
+import { deleteFile, keepFile, storeFile, type MediaContext } from '../media/files.ts';
 import { formatName, isMedia } from '../media/formats.ts';
 import type { IncomingFile } from '../media/incoming.ts';
 import { unsupportedFormat } from '../media/refusals.ts';
-import { deleteFile } from '../media/retention.ts';
+import { noSuchReport } from './queue.ts';
 
 interface ReportKey {
   id: string;
@@ -40,7 +40,7 @@ export async function requireOwnReport(db: Database, { id, userId }: ReportKey):
     .select('id')
     .where('id', '=', id)
     .where('userId', '=', userId)
-    .executeTakeFirstOrThrow(() => new AppError('not_found', 'No such report'));
+    .executeTakeFirstOrThrow(noSuchReport);
 }
 
 /** Keeps the first copy of a reported file. A repeat, or one that comes too late, is deleted. */

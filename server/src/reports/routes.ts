@@ -1,7 +1,7 @@
 import { MEGABYTE, ReportRequest, type ReportReceipt } from '@multitool/contract';
 import * as z from 'zod';
 import type { App } from '../http/app.ts';
-import { rateLimit } from '../http/rate-limit.ts';
+import { limitFilesWithoutPlan, rateLimit } from '../http/rate-limit.ts';
 import { withIncomingFile } from '../media/incoming.ts';
 import { rawBodyRoutes } from '../media/raw-body.ts';
 import type { Services } from '../services.ts';
@@ -12,11 +12,11 @@ const params = z.object({ id: z.guid() });
 const bodyLimit = 3 * MEGABYTE;
 
 export function reportRoutes(app: App, services: Services): void {
-  const onRequest = rateLimit(services, 'reports');
+  const limitReports = rateLimit(services, 'reports');
 
   app.put(
     '/v1/reports/:id',
-    { onRequest, bodyLimit, schema: { params, body: ReportRequest } },
+    { onRequest: limitReports, bodyLimit, schema: { params, body: ReportRequest } },
     async ({ params: { id }, user, body }): Promise<ReportReceipt> => {
       await fileReport(services, { id, userId: user.id }, body);
       return { id, status: 'sent' };
@@ -26,7 +26,7 @@ export function reportRoutes(app: App, services: Services): void {
   rawBodyRoutes(app, (scope) => {
     scope.put(
       '/v1/reports/:id/media',
-      { onRequest, schema: { params } },
+      { onRequest: [limitReports, limitFilesWithoutPlan(services)], schema: { params } },
       async ({ params: { id }, user, raw }): Promise<ReportReceipt> => {
         const key = { id, userId: user.id };
         await requireOwnReport(services.db, key);

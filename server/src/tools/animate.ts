@@ -5,7 +5,8 @@ import type { ToolContext, ToolFunction } from './tool.ts';
 const SECONDS = 5;
 const START_TIMEOUT_MS = 120_000;
 
-const ANIMATE_RULE = 'Make one continuous shot, with this photo as its first frame.';
+const ANIMATE_RULE = `Make one continuous shot, with this photo as its first frame. Keep its style, \
+and its people and things as they look. Add no captions, and no speech unless it is asked for below.`;
 const DEFAULT_MOTION = 'Bring the scene to life with gentle, natural movement.';
 
 /** What the provider holds is deleted by a sweep, once the job has ended and cannot be resumed. */

@@ -41,6 +41,12 @@ test("the app's language is named for a prompt that shows none", async () => {
   expect(request.instructions).toContain('use Turkish');
 });
 
+test("the model is told today's date", async () => {
+  const request = await requestOf(chat, question, { now: () => new Date('2027-03-01T09:30Z') });
+
+  expect(request.instructions).toContain('Today is Mon, 01 Mar 2027 in UTC');
+});
+
 test('only the latest four photos go to the model, each with its own message', async () => {
   const messages = ['a', 'b', 'c', 'd', 'e'].map((uploadId) => ({
     role: 'user',

@@ -1,7 +1,7 @@
 import { LIMITS, messagesInContext, photosInContext, type ChatInput } from '@multitool/contract';
 import type { JobMedia } from '../media/job-media.ts';
 import type { Turn } from '../models/text-model.ts';
-import { languageRule } from './language-rule.ts';
+import { dateRule, languageRule } from './prompt-rules.ts';
 import { requireText } from './replies.ts';
 import type { ToolContext, ToolResult } from './tool.ts';
 
@@ -17,10 +17,11 @@ export async function answer(
   context: ToolContext,
 ): Promise<ToolResult<string>> {
   const turns = await turnsOf(input, context.media);
+  const language = languageRule('their latest message that has any', context.language);
   const reply = await context.models.text.write(
     {
       tier: turns.some((turn) => turn.image) ? 'capable' : 'quick',
-      instructions: [role, FORMAT_RULE, languageRule(context.language)].join('\n\n'),
+      instructions: [role, FORMAT_RULE, language, dateRule(context.now())].join('\n\n'),
       turns,
       maxOutputTokens: LIMITS.answerTokens,
       onText: context.progress.text,

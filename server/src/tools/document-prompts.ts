@@ -1,4 +1,4 @@
-import type { DocumentInput, DocumentType } from '@multitool/contract';
+import { CHARACTERS_PER_WORD, type DocumentInput, type DocumentType } from '@multitool/contract';
 
 const HEADINGS = `Section 1 begins with the title as a "# " heading. Every section, the first too, \
 has its own "## " heading, with no number.`;
@@ -29,10 +29,11 @@ says nothing about the user's. Reply with the section's Markdown alone: no remar
 fence around it, HTML or images. Go on from where the last section ended, repeat nothing, and do not \
 conclude before the last. Reach the length with reasons, examples and detail, never with filler.
 
-Keep the names and figures of the notes exact. Never invent a statistic, a quotation, a source or a \
-personal detail: where one is needed, leave a short blank to fill in, in square brackets. Write \
-maths in LaTeX, between \\( and \\).`;
+Keep the names and figures of the notes exact. Where the notes are thin, draw on what is well \
+established. Never invent a statistic, a quotation, a source or a personal detail: where one is \
+needed, leave a short blank to fill in, in square brackets. Prefer plain, specific words to stock \
+phrases. Write maths in LaTeX, between \\( and \\).`;
 
 export const sectionPrompt = (number: number, sections: number, words: number) => `Write section \
 ${number} of ${sections}, in the language that the plan names. Its length is ${words} words, which \
-in Japanese or Chinese is ${2 * words} characters.`;
+in Japanese or Chinese is ${CHARACTERS_PER_WORD * words} characters.`;

@@ -2,8 +2,7 @@ import { wordCount } from '@multitool/contract';
 import type { TextReply, TextRequest, Turn } from '../models/text-model.ts';
 import { sectionCount, wordsToAsk, type WrittenSection } from './document-length.ts';
 import { documentPrompt, sectionPrompt } from './document-prompts.ts';
-import { languageRule } from './language-rule.ts';
-import { MATERIAL_RULE } from './material-rule.ts';
+import { writingInstructions } from './prompt-rules.ts';
 import { requireText } from './replies.ts';
 import type { ToolContext, ToolFunction } from './tool.ts';
 
@@ -14,10 +13,10 @@ const TOKENS_PER_WORD = 6;
 
 /** A model asked for a long text stops short, so it plans first and then writes a section a turn. */
 export const document: ToolFunction<'document'> = async (input, context) => {
-  const { progress, language } = context;
+  const { progress } = context;
   const count = sectionCount(input.words);
-  const rules = [documentPrompt(input, count), MATERIAL_RULE, languageRule(language)];
-  const say = conversation(rules.join('\n\n'), context);
+  const instructions = writingInstructions(documentPrompt(input, count), 'the notes', context);
+  const say = conversation(instructions, context);
 
   progress.stage('planning');
   await say(JSON.stringify({ notes: input.notes }), { maxOutputTokens: PLAN_TOKENS });

@@ -16,7 +16,11 @@ export const music: ToolFunction<'music'> = async ({ prompt, seconds }, context)
 
 async function firstSeconds(clip: MediaPart, seconds: number): Promise<MediaPart> {
   const { soundCutter } = await import('../media/sound-track.ts');
-  const cut = await soundCutter({ ...clip, durationSeconds: WHOLE_CLIP_SECONDS });
-  if (!cut) throw new AppError('failed', "The model's clip cannot be shortened");
-  return cut({ start: 0, end: seconds });
+  try {
+    const cut = await soundCutter(clip.bytes);
+    return await cut({ start: 0, end: seconds });
+  } catch {
+    // The cutter's refusal would blame the user for the file.
+    throw new AppError('failed', "The model's clip cannot be shortened");
+  }
 }

@@ -28,8 +28,9 @@ a gap that the review names.
 
 Begin with a short title as a "# " heading. Then answer the topic in two or three plain sentences. \
 Go on under "## " headings, with ${SHAPES[depth]}. In Japanese or Chinese, count two characters as a \
-word. Say where sources disagree or the evidence is thin. State no fact that is not in the findings \
-or in your own search results, and never mention the findings or the review as such.
+word. Date the figures that change, and say where sources disagree or the evidence is thin. State no \
+fact that is not in the findings or in your own search results, and never mention the findings or the \
+review as such.
 
 End each sentence that uses a finding with that finding's marks, copied exactly, such as [2] or \
 [2][5]. Never make up a number or move one to another claim, and give none to what you found \

@@ -46,9 +46,14 @@ async function run(depth, replacements) {
 
 describe('Standard', () => {
   test('searches, reads and then writes', async () => {
-    const { stages, asked } = await run('standard');
+    const { stages } = await run('standard');
 
     expect(stages()).toEqual(['searching', 'reading', 'writing']);
+  });
+
+  test('the writer gets the marked findings with their review', async () => {
+    const { asked } = await run('standard');
+
     expect(asked.report).toMatchObject([{ findings: ['About tea.[1]'], review: 'They agree.' }]);
   });
 

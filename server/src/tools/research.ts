@@ -2,8 +2,7 @@ import type { Citation, ResearchDepth } from '@multitool/contract';
 import { AppError } from '../errors.ts';
 import type { SearchReply } from '../models/search-model.ts';
 import { numberIn, withMarks } from './citations.ts';
-import { languageRule } from './language-rule.ts';
-import { MATERIAL_RULE } from './material-rule.ts';
+import { writingInstructions } from './prompt-rules.ts';
 import { requireText } from './replies.ts';
 import { planPrompt, READ_PROMPT, reportPrompt, SEARCH_PROMPT } from './research-prompts.ts';
 import type { ToolContext, ToolFunction } from './tool.ts';
@@ -54,11 +53,7 @@ async function ask(
   context: ToolContext,
   { maxSearches = 0, maxOutputTokens = STEP_TOKENS } = {},
 ): Promise<SearchReply> {
-  const instructions = [
-    task,
-    MATERIAL_RULE,
-    `${languageRule(context.language)} Only the topic is the user's own prose.`,
-  ].join('\n\n');
+  const instructions = writingInstructions(task, 'the topic', context);
   const prompt = JSON.stringify(material);
   const request = { instructions, prompt, maxSearches, maxOutputTokens };
   const reply = await context.models.search.answer(request, context);

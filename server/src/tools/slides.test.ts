@@ -25,10 +25,16 @@ async function run(input, ...replies) {
 }
 
 describe('an outline', () => {
-  test('is asked for in the tone and at the length that were chosen', async () => {
+  test('is asked for in the chosen tone', async () => {
     const { requests } = await run(forOutline, json(OUTLINE));
 
-    expect(requests[0].instructions).toMatch(/exactly 3 slides.*The tone is friendly/s);
+    expect(requests[0].instructions).toContain('The tone is friendly');
+  });
+
+  test('is asked for at the chosen length', async () => {
+    const { requests } = await run(forOutline, json(OUTLINE));
+
+    expect(requests[0].instructions).toContain('exactly 3 slides');
     expect(requests[0].json.schema.properties.slides).toMatchObject({ minItems: 3, maxItems: 3 });
   });
 

@@ -1,9 +1,8 @@
-import { OutlineSlide, type Slide, type SlidesInput, type Tone } from '@multitool/contract';
+import { OutlineSlide, type Slide, type SlidesInput } from '@multitool/contract';
 import * as z from 'zod';
 import type { TextRequest } from '../models/text-model.ts';
-import { languageRule } from './language-rule.ts';
-import { MATERIAL_RULE } from './material-rule.ts';
-import { deckPrompt, outlinePrompt, styleRule } from './slides-prompts.ts';
+import { writingInstructions } from './prompt-rules.ts';
+import { deckPrompt, outlinePrompt } from './slides-prompts.ts';
 import type { ToolContext, ToolFunction } from './tool.ts';
 import { writeJson } from './write-json.ts';
 
@@ -35,7 +34,8 @@ async function writeOutline(
 ): Promise<Slide[]> {
   context.progress.stage('planning');
   const schema = z.object({ slides: z.array(CheckedOutline).length(slideCount) });
-  const request = requestFor(outlinePrompt(slideCount), tone, { notes }, context);
+  const instructions = writingInstructions(outlinePrompt(slideCount, tone), 'the notes', context);
+  const request = requestFor(instructions, { notes });
   const written = await writeJson(request, { name: 'outline', schema }, context);
   return written.slides.map((slide, order) => ({ ...slide, order, notes: '' }));
 }
@@ -50,7 +50,12 @@ async function writeDeck(
   const schema = z.object({
     slides: z.array(CheckedSlide).length(outline.length).refine(keepsEveryPoint),
   });
-  const request = requestFor(deckPrompt(outline.length), tone, { notes, outline }, context);
+  const instructions = writingInstructions(
+    deckPrompt(outline.length, tone),
+    'the outline',
+    context,
+  );
+  const request = requestFor(instructions, { notes, outline });
   const written = await writeJson(request, { name: 'deck', schema }, context);
 
   // The titles and the title slide are the user's, whatever the model made of them.
@@ -64,12 +69,10 @@ function pointsOn(slide: OutlineSlide | undefined): number {
   return slide?.bullets.filter(Boolean).length ?? 0;
 }
 
-function requestFor(task: string, tone: Tone, material: object, context: ToolContext): TextRequest {
+function requestFor(instructions: string, material: object): TextRequest {
   return {
     tier: 'capable',
-    instructions: [task, styleRule(tone), MATERIAL_RULE, languageRule(context.language)].join(
-      '\n\n',
-    ),
+    instructions,
     turns: [{ role: 'user', text: JSON.stringify(material) }],
     maxOutputTokens: DECK_TOKENS,
   };

@@ -12,7 +12,7 @@ import { solve } from './solve.ts';
 import type { ToolFunction } from './tool.ts';
 import { transcribe } from './transcribe.ts';
 
-export interface ToolEntry<Name extends JobTool> {
+interface ToolEntry<Name extends JobTool> {
   run: ToolFunction<Name>;
   timeoutMs: number;
   /**

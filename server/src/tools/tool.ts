@@ -31,6 +31,7 @@ export interface ToolContext extends ModelCall {
   operation: Operation;
   /** The app's language, for a prompt that shows none of its own. */
   language: Language;
+  now: () => Date;
 }
 
 export interface ToolResult<Output> {

@@ -1,22 +1,50 @@
-import { minutesToTranscribe, startedMinutes, type TranscribeInput } from '@multitool/contract';
+import {
+  minutesToTranscribe,
+  startedMinutes,
+  type Segment,
+  type TranscribeInput,
+} from '@multitool/contract';
 import { AppError } from '../errors.ts';
 import type { Recording } from '../media/job-media.ts';
-import type { Span } from '../media/sound-track.ts';
-import { brokenOff } from '../models/provider-errors.ts';
+import type { Span } from '../media/span-packets.ts';
 import type { Word } from '../models/speech-models.ts';
 import { fewAtATime } from './few-at-a-time.ts';
-import { throwIfRefused } from './replies.ts';
+import { requireWhole } from './replies.ts';
 import type { ToolContext, ToolFunction } from './tool.ts';
-import { joinPiece, piecesOf } from './transcript-pieces.ts';
+import { keptWords, piecesOf } from './transcript-pieces.ts';
 import { segmentsOf } from './transcript-segments.ts';
+import { joinSpeakers } from './transcript-speakers.ts';
 
 export const transcribe: ToolFunction<'transcribe'> = async (input, context) => {
   context.progress.stage('transcribing');
   const recording = await context.media.readRecording(input.uploadId);
-  const words = await wordsIn(recording, paidSpan(recording, input), context);
-  if (words.length === 0) throw new AppError('unreadable', 'No speech was found in the recording');
-  return { output: { segments: segmentsOf(words) } };
+  const segments = await transcribeInPieces(recording, input, context);
+  if (segments.length === 0) throw new AppError('unreadable', 'The recording holds no speech');
+  return { output: { segments } };
 };
+
+async function transcribeInPieces(
+  recording: Recording,
+  input: TranscribeInput,
+  context: ToolContext,
+): Promise<Segment[]> {
+  const { soundCutter } = await import('../media/sound-track.ts');
+  const cut = await soundCutter(recording.bytes);
+  const pieces = piecesOf(paidSpan(recording, input), recording.durationSeconds);
+  const heardPieces = fewAtATime(pieces, context.signal, async ({ heard, kept }, signal) => {
+    const sound = await cut(heard);
+    return { kept, startsAt: sound.startsAt, words: await wordsIn(sound, { ...context, signal }) };
+  });
+  const lines = keptWords(await Array.fromAsync(heardPieces)).map(segmentsOf);
+
+  return joinSpeakers(input.voices ?? [], lines, {
+    paidSeconds: 60 * minutesToTranscribe(recording.durationSeconds, input),
+    async hear(samples) {
+      const sound = await cut(...samples);
+      return { ends: sound.ends, words: await wordsIn(sound, context) };
+    },
+  });
+}
 
 function paidSpan({ durationSeconds }: Recording, input: TranscribeInput): Span {
   const fromMinute = input.fromMinute ?? 0;
@@ -25,23 +53,6 @@ function paidSpan({ durationSeconds }: Recording, input: TranscribeInput): Span 
   return { start: fromMinute * 60, end: isLast ? Infinity : toMinute * 60 };
 }
 
-async function wordsIn(recording: Recording, span: Span, context: ToolContext): Promise<Word[]> {
-  const { models, reportUsage } = context;
-  const { soundCutter } = await import('../media/sound-track.ts');
-  const cut = await soundCutter(recording);
-  const whole = { heard: { start: 0, end: recording.durationSeconds }, kept: span };
-  const uncut = { ...recording, mimeType: 'video/3gpp', startsAt: 0 };
-  const pieces = cut ? piecesOf(span, recording.durationSeconds) : [whole];
-
-  const transcribed = fewAtATime(pieces, context.signal, async (piece, signal) => {
-    const sound = cut ? await cut(piece.heard) : uncut;
-    const reply = await models.transcription.transcribe(sound, { signal, reportUsage });
-    throwIfRefused(reply);
-    if (reply.finish === 'length') throw brokenOff();
-    return { kept: piece.kept, startsAt: sound.startsAt, words: reply.words };
-  });
-
-  let words: Word[] = [];
-  for await (const piece of transcribed) words = joinPiece(words, piece);
-  return words;
+async function wordsIn(sound: Recording, context: ToolContext): Promise<Word[]> {
+  return requireWhole(await context.models.transcription.transcribe(sound, context)).words;
 }

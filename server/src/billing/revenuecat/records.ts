@@ -1,6 +1,8 @@
 import { utc } from '@date-fns/utc';
 import { PACK_PRODUCTS, PACK_SIZES, PaidPlan, PLAN_PRODUCTS } from '@multitool/contract';
 import { addMonths } from 'date-fns/addMonths';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { min } from 'date-fns/min';
 import * as z from 'zod';
 import { PLAN_MONTHS } from '../../credits/plan.ts';
 import type { Pack, Subscription } from '../billing-service.ts';
@@ -24,6 +26,7 @@ export const SubscriptionRecord = Sale.extend({
 
 export const PurchaseRecord = Sale.extend({
   store: z.string(),
+  // The specification says a string, and its example is a number.
   store_purchase_identifier: z.union([z.string(), z.number()]),
   quantity: z.int(),
   status: z.string(),
@@ -35,6 +38,8 @@ export const ProductRecord = z.object({
 });
 
 const RENEWING = ['will_renew', 'will_change_product', 'has_already_renewed'];
+// In whole days: a February that loses an hour to a change of the clocks.
+const SHORTEST_PAID_DAYS = 27;
 
 /** Undefined for a product that is not one of our plans, and while the first payment is pending. */
 export function subscriptionOf(
@@ -44,23 +49,28 @@ export function subscriptionOf(
   const plan = PaidPlan.options.find((name) => PLAN_PRODUCTS[name] === storeProduct);
   if (!plan || (record.status === 'incomplete' && !record.gives_access)) return undefined;
 
-  const start = record.current_period_starts_at;
-  const end = record.current_period_ends_at ?? start;
   const isInGrace = record.status === 'in_grace_period';
-  // A store can add its own grace to the period, and ours runs from the end of what was paid for.
-  const paidUntil = addMonths(start, PLAN_MONTHS[plan], { in: utc }).getTime();
   const statusWithAccess = isInGrace ? 'grace' : 'active';
+  const periodStart = new Date(record.current_period_starts_at);
+  const periodEnd = new Date(record.current_period_ends_at ?? periodStart);
   return {
     ...saleOf(record),
+    ...(isInGrace ? withoutGrace(plan, periodStart, periodEnd) : { periodStart, periodEnd }),
     kind: 'subscription',
     id: record.id,
     plan,
     status: record.gives_access ? statusWithAccess : 'expired',
-    periodStart: new Date(start),
-    periodEnd: new Date(isInGrace ? Math.min(end, paidUntil) : end),
     willRenew: RENEWING.includes(record.auto_renewal_status),
     paid: record.total_revenue_in_usd.gross > 0,
   };
+}
+
+/** The part that was paid for. A store's grace either lengthens it, or is shown in its place. */
+function withoutGrace(plan: PaidPlan, start: Date, end: Date) {
+  const isAllGrace = differenceInDays(end, start) < SHORTEST_PAID_DAYS;
+  if (isAllGrace) return { periodStart: null, periodEnd: start };
+  const paidUntil = addMonths(start, PLAN_MONTHS[plan], { in: utc });
+  return { periodStart: start, periodEnd: min([end, paidUntil]) };
 }
 
 /** Undefined for a product that is not one of our packs. */

@@ -3,15 +3,10 @@ import {
   eventStream,
   loopbackProvider,
   modelCall,
+  textRequest,
 } from '../../../../test/support/loopback-provider.ts';
 import { compatibleText, withCompatibleText } from './text.ts';
 
-const request = {
-  tier: 'quick',
-  instructions: 'Be brief.',
-  turns: [{ role: 'user', text: 'Hello' }],
-  maxOutputTokens: 100,
-};
 const delta = (fields, finish_reason = null) => ({ choices: [{ delta: fields, finish_reason }] });
 const hello = eventStream(delta({ content: 'Hel' }), delta({ content: 'lo' }, 'stop'), '[DONE]');
 
@@ -22,7 +17,7 @@ async function write(reply, overrides, settings) {
     TEXT_MODEL: 'small',
     ...settings,
   });
-  const answer = await model.write({ ...request, ...overrides }, modelCall());
+  const answer = await model.write(textRequest(overrides), modelCall());
   return { answer, sent: provider.requests[0] };
 }
 

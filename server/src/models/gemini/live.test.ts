@@ -65,19 +65,16 @@ describe('setting up', () => {
   });
 });
 
-test('sound is sent as 16 kHz PCM, and a pause as the end of the stream', async () => {
+test.each([
+  ['sound', 'hear', { audio: { mimeType: 'audio/pcm;rate=16000', data: 'AQI=' } }],
+  ['a pause', 'pause', { audioStreamEnd: true }],
+])("%s is sent in the provider's form", async (_, method, realtimeInput) => {
   const provider = await loopbackLive([SET_UP]);
   const session = await provider.connect();
 
-  session.hear(Buffer.from([1, 2]));
-  session.pause();
+  session[method](Buffer.from([1, 2]));
 
-  await expect
-    .poll(() => provider.connections[0].received.slice(1))
-    .toEqual([
-      { realtimeInput: { audio: { mimeType: 'audio/pcm;rate=16000', data: 'AQI=' } } },
-      { realtimeInput: { audioStreamEnd: true } },
-    ]);
+  await expect.poll(() => provider.connections[0].received[1]).toEqual({ realtimeInput });
 });
 
 test('a turn that ends for safety is blocked', async () => {

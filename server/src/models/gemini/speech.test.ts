@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
-import { durationOf } from '../../../../test/support/gemini-media.ts';
-import { interactionWith } from '../../../../test/support/gemini-speech.ts';
+import { interactionWith } from '../../../../test/support/gemini-replies.ts';
 import { loopbackProvider, modelCall } from '../../../../test/support/loopback-provider.ts';
-import { silence } from '../../../../test/support/sample-files.ts';
+import { durationOf, silence } from '../../../../test/support/sample-files.ts';
 import { geminiSpeech } from './speech.ts';
 
 const sound = (bytes, fields) =>

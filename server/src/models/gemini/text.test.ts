@@ -5,15 +5,10 @@ import {
   eventStream,
   loopbackProvider,
   modelCall,
+  textRequest,
 } from '../../../../test/support/loopback-provider.ts';
 import { geminiText } from './text.ts';
 
-const request = {
-  tier: 'quick',
-  instructions: 'Be brief.',
-  turns: [{ role: 'user', text: 'Hello' }],
-  maxOutputTokens: 100,
-};
 const chunk = (text, finishReason) => ({
   candidates: [{ content: { parts: [{ text }] }, finishReason }],
 });
@@ -23,7 +18,7 @@ const rateLimit = { status: 429, body: { error: { code: 429 } } };
 async function gemini(...replies) {
   const { geminiSettings, requests } = await loopbackProvider(...replies);
   const write = (overrides, call = modelCall()) =>
-    geminiText(geminiSettings).write({ ...request, ...overrides }, call);
+    geminiText(geminiSettings).write(textRequest(overrides), call);
   return { requests, write };
 }
 

@@ -3,7 +3,7 @@ import {
   fileInState,
   transcriptReply,
   uploadReplies,
-} from '../../../../test/support/gemini-speech.ts';
+} from '../../../../test/support/gemini-replies.ts';
 import { loopbackProvider, modelCall } from '../../../../test/support/loopback-provider.ts';
 import { geminiTranscription } from './transcription.ts';
 
@@ -134,6 +134,14 @@ describe('words', () => {
     const words = await wordsFrom('Take 20 drops', ['Take', 'twenty', 'drops']);
 
     expect(textsOf(words).join('')).toBe('Take 20 drops ');
+  });
+
+  test('keep their times when the one that is spelt otherwise also comes later', async () => {
+    const timed = ['Take', 'two', 'drops', 'and', 'two', 'more'];
+
+    const words = await wordsFrom('Take 2 drops and two more', timed);
+
+    expect(words.map(({ start }) => start)).toEqual([0, 2, 3, 4, 5]);
   });
 
   test('are none when nothing was said', async () => {

@@ -8,11 +8,10 @@ export function geminiTranscription(settings: GeminiSettings): TranscriptionMode
   return {
     transcribe: (sound, call) =>
       withUploadedFile(settings, sound, call.signal, async (uri) => {
-        const type = sound.mimeType.startsWith('video/') ? 'video' : 'audio';
         const withSpeakers = sound.durationSeconds <= SPEAKER_LIMIT_SECONDS;
         const request: InteractionRequest = {
           model: settings.GEMINI_TRANSCRIBE_MODEL,
-          input: [{ type, uri, mime_type: sound.mimeType }],
+          input: [{ type: 'audio', uri, mime_type: sound.mimeType }],
           generation_config: {
             transcription_config: {
               mode: {

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { withGemini } from '../../../../test/support/gemini-media.ts';
+import { errorReply } from '../../../../test/support/gemini-replies.ts';
 import { jpeg, videoWithoutSound } from '../../../../test/support/sample-files.ts';
 import {
   instanceBeside,
@@ -16,7 +17,6 @@ const completed = (content) =>
   interaction('completed', {
     steps: [{ type: 'model_output', content: [{ type: 'video', ...content }] }],
   });
-const error = (status, code) => ({ status, body: { error: { code, message: 'No' } } });
 const RUNNING = interaction('in_progress');
 const INLINE = completed({ data: video.toString('base64') });
 const BY_URI = completed({ uri: 'https://provider.invalid/v1beta/files/clip-1:download' });
@@ -41,25 +41,25 @@ test('a tall photo is the first frame of a tall five-second video', async () => 
 });
 
 test("a video delivered by URI is fetched from the provider's own address, once it is ready", async () => {
-  const gemini = await withGemini(server, RUNNING, BY_URI, error(400), BY_URI, FILE);
+  const gemini = await withGemini(server, RUNNING, BY_URI, errorReply(400), BY_URI, FILE);
 
   expect(await gemini.run('animate')).toMatchObject({ file: video, charged: 30 });
   expect(gemini.calls().at(-1)).toBe('GET /v1beta/files/clip-1:download');
 });
 
 test('a passing fault while polling loses nothing', async () => {
-  const faults = [error(503), error(429), CUT_OFF];
+  const faults = [errorReply(503), errorReply(429), CUT_OFF];
   const gemini = await withGemini(server, RUNNING, interaction('queued'), ...faults, INLINE);
 
   expect(await gemini.run('animate')).toMatchObject({ file: video, charged: 30 });
 });
 
 test.each([
-  ['a refused photo', 'refused', [error(400, 'content_blocked')]],
-  ['a refusal while polling', 'refused', [RUNNING, error(400, 'safety')]],
+  ['a refused photo', 'refused', [errorReply(400, 'content_blocked')]],
+  ['a refusal while polling', 'refused', [RUNNING, errorReply(400, 'safety')]],
   ['a filtered video', 'refused', [interaction('failed', { errors: [{ code: 'safety' }] })]],
   ['an end with no video', 'failed', [RUNNING, interaction('completed')]],
-  ['an operation that has gone', 'failed', [RUNNING, error(404)]],
+  ['an operation that has gone', 'failed', [RUNNING, errorReply(404)]],
 ])('%s is refunded as %s', async (_, errorCode, replies) => {
   const gemini = await withGemini(server, ...replies);
 
@@ -121,10 +121,10 @@ describe('discarding', () => {
   });
 
   test('a video that the provider no longer has needs nothing more', async () => {
-    expect(await callsToDiscard(error(404))).toEqual([POLL]);
+    expect(await callsToDiscard(errorReply(404))).toEqual([POLL]);
   });
 
   test('a fault at the provider is passed on, so that the sweep tries again', async () => {
-    await expect(callsToDiscard(error(503))).rejects.toThrow('503');
+    await expect(callsToDiscard(errorReply(503))).rejects.toThrow('503');
   });
 });

@@ -1,9 +1,11 @@
 const FILE = { name: 'files/sound', uri: 'https://files.example/sound' };
 
 /** An interaction's reply, holding one piece of content. */
-export const interactionWith = (content, fields) => ({
-  body: { status: 'completed', steps: [{ type: 'model_output', content: [content] }], ...fields },
+export const interactionWith = (content) => ({
+  body: { status: 'completed', steps: [{ type: 'model_output', content: [content] }] },
 });
+
+export const errorReply = (status, code) => ({ status, body: { error: { code, message: 'No' } } });
 
 export const fileInState = (state) => ({ body: { ...FILE, state } });
 

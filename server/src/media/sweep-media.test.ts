@@ -19,7 +19,7 @@ const saveOutput = (user) => mediaOfJob(server, user).saveOutput('out', photo);
 const deleteUser = (user) => server.db.deleteFrom('users').where('id', '=', user.id).execute();
 
 async function leaveIncomingFile({ minutesOld }) {
-  const path = join(server.services.media.incomingFolder, `${minutesOld}-minutes-old`);
+  const path = join(server.services.media.incomingFolder, 'upload');
   const lastWrite = subMinutes(new Date(), minutesOld);
   await writeFile(path, photo);
   await utimes(path, lastWrite, lastWrite);
@@ -109,11 +109,14 @@ test('two sweeps at once clear a backlog, rows and all', async () => {
   expect(await server.db.selectFrom('files').select('id').execute()).toEqual([]);
 });
 
-test('an upload that a dead process was receiving goes, and one still arriving stays', async () => {
+test('an upload that a dead process was receiving goes after an hour', async () => {
   await leaveIncomingFile({ minutesOld: 61 });
+
+  expect(await filesLeftAfter(server, {})).toBe(0);
+});
+
+test('an upload that is still arriving stays', async () => {
   await leaveIncomingFile({ minutesOld: 2 });
 
-  await server.sweep('media');
-
-  expect(await filesOnDisk(server)).toEqual(['2-minutes-old']);
+  expect(await filesLeftAfter(server, {})).toBe(1);
 });
