@@ -36,6 +36,7 @@ export async function openServices(device: Device, { backendUrl }: Config, queri
     storage,
     locale,
     refreshAccount: () => refreshAccount(queries),
+    reportError: device.reportError,
   });
   removeLeftovers(storage).catch(device.reportError);
   return { storage, api, tracker };

@@ -72,6 +72,12 @@ export async function subscriber({ credits } = {}) {
   return app;
 }
 
+export async function inTool(route, options) {
+  const app = await subscriber(options);
+  await app.open(route);
+  return app;
+}
+
 export const goTo = (route) => act(() => router.navigate(route));
 export const goBack = () => act(() => router.back());
 

@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { subscriber, tap, type } from './app.tsx';
+import { inTool, tap, type } from './app.tsx';
 
-export async function inChat(options) {
-  const app = await subscriber(options);
-  await app.open('/chat');
-  return app;
-}
+export const inChat = (options) => inTool('/chat', options);
 
 export async function send(question) {
   await type(/^Ask (anything|a follow-up)$/, question);

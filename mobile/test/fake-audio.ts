@@ -7,8 +7,12 @@ export function fakeAudio(files) {
   const microphone = fakeMicrophone(files);
   let mode = null;
   let picked = null;
+  let waking = null;
   const driver = {
-    activate: async (use) => (mode = use),
+    async activate(use) {
+      await waking?.promise;
+      mode = use;
+    },
     deactivate: async () => (mode = null),
     openSpeaker: speaker.open,
     openMicrophone: microphone.open,
@@ -16,11 +20,16 @@ export function fakeAudio(files) {
     pickFile: async () => picked,
   };
 
-  const audio = {
+  return {
     ...createAudio(driver, files),
     speaker,
     microphone,
     mode: () => mode,
+    /** Makes the phone's audio slow to wake. Gives the function that ends the wait. */
+    wakeSlowly() {
+      waking = Promise.withResolvers();
+      return async () => waking.resolve();
+    },
     /** Sets the file that the user chooses in the picker. */
     offerFile(name, bytes, size = bytes.length) {
       const uri = `file:///inbox/${name}`;
@@ -28,7 +37,6 @@ export function fakeAudio(files) {
       picked = { name, uri, size, release: () => files.outside.delete(uri) };
     },
   };
-  return audio;
 }
 
 function fakeSpeaker(files) {

@@ -24,12 +24,15 @@ export function fakePhotos(files) {
   const photos = {
     /** The file that the pickers and the camera give next. Null backs out of a picker. */
     next: photoFile(),
+    /** A promise that holds up each redrawing, as a large photo would. */
+    redrawing: null,
 
     async pick(source, path) {
       if (photos.next !== null) await files.write(path, photos.next);
       return photos.next !== null;
     },
     async redraw({ from, to, longestSide, crop }) {
+      await photos.redrawing;
       const original = JSON.parse(await files.read(from));
       const { width, height } = crop ?? original;
       const scale = Math.min(1, longestSide / Math.max(width, height));

@@ -33,6 +33,7 @@ export function mockBackend() {
     responsesToLose: 0,
     entitlement: NO_PLAN,
     balance: { allowanceRemaining: 0, packRemaining: 0 },
+    packsBought: 0,
     modelProviders: ['Google Gemini'],
     ledger: [],
     tokens: [],
@@ -46,6 +47,10 @@ export function mockBackend() {
       backend.entitlement = MONTHLY;
       backend.balance.allowanceRemaining = credits;
     },
+    addPack(credits) {
+      backend.packsBought += 1;
+      backend.balance.packRemaining += credits;
+    },
     /** Answers a route in place of the usual answer. Returning nothing falls through to that. */
     override: (method, route, answer, options) =>
       network.use(http[method](BACKEND_URL + route, answer, options)),
@@ -55,6 +60,7 @@ export function mockBackend() {
     HttpResponse.json({
       entitlement: { monthlyAllowance: 500, willRenew: true, ...backend.entitlement },
       balance: { ...backend.balance, updatedAt: MONTHLY.periodStart },
+      packsBought: backend.packsBought,
       modelProviders: backend.modelProviders,
     });
 

@@ -51,6 +51,11 @@ function mockCall({ id, setup }, backend) {
           socket.receive(Int16Array.from(samples).buffer);
         },
         finish: () => send({ type: 'turn', turn, finished: true }),
+        refuse() {
+          turn.reply = '';
+          send({ type: 'turn', turn, finished: true });
+          call.end('refused', 1);
+        },
       };
     },
     /** A turn that only the server knows of. */

@@ -1,12 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { subscriber, tap, type } from './app.tsx';
+import { tap, type } from './app.tsx';
 import { photoFile } from './fake-photos.tsx';
-
-export async function inTool(route, options) {
-  const app = await subscriber(options);
-  await app.open(route);
-  return app;
-}
 
 export async function startImage(prompt = 'A red kite') {
   await type('Describe the picture', prompt);

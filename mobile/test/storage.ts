@@ -5,11 +5,8 @@ import { openStorage } from '../src/storage/storage.ts';
 import { fakeFiles } from './fake-files.ts';
 import { nodeSqlite } from './node-sqlite.ts';
 
-export function emptyStorage() {
-  return openStorage(
-    { openSqlite: async () => nodeSqlite(), files: fakeFiles() },
-    new QueryClient(),
-  );
+export function emptyStorage(sqlite = nodeSqlite()) {
+  return openStorage({ openSqlite: async () => sqlite, files: fakeFiles() }, new QueryClient());
 }
 
 /** Adds an item with one file. Its title is also its id. */

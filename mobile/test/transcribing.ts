@@ -6,6 +6,8 @@ const LINES = [
   { start: 42, end: 45, speaker: 2, text: 'Sales are up.' },
 ];
 
+export const button = (name) => screen.findByRole('button', { name });
+
 /** Records for so long, and leaves the recording running. */
 export async function recording(seconds, user) {
   const app = user ?? (await subscriber());
@@ -13,6 +15,17 @@ export async function recording(seconds, user) {
   await app.open('/transcribe');
   await tap('Record');
   await screen.findByRole('button', { name: 'Finish' });
+  await app.device.audio.microphone.hear(seconds);
+  return app;
+}
+
+/** Dictates for so long from Home, and leaves the microphone listening. */
+export async function dictating(seconds = 5) {
+  const app = await subscriber();
+  app.backend.uploadKind = { kind: 'audio', durationSeconds: seconds };
+  await app.open();
+  await tap('Dictate a question');
+  await screen.findByLabelText('Listening');
   await app.device.audio.microphone.hear(seconds);
   return app;
 }
@@ -33,8 +46,8 @@ export async function imported(durationSeconds, options) {
 }
 
 /** Taps the button that pays, and waits for the transcript. */
-export async function transcribe(app, button, segments = LINES) {
-  await tap(button);
+export async function transcribe(app, label, segments = LINES) {
+  await tap(label);
   const job = await app.nextJob();
   job.succeed({ segments });
   await screen.findByText(segments[0].text);

@@ -10,12 +10,17 @@ export async function reopenOffline(app, title) {
   await tap(title);
 }
 
-/** Takes Markdown from the export sheet, and gives the text of the file that is shared. */
-export async function sharedMarkdown({ device: { dialogs, files } }) {
-  await tap(/Markdown/);
+/** Waits for the share sheet, and gives the file that it was handed. */
+export async function sharedFile({ device: { dialogs, files } }) {
   await waitFor(() => expect(dialogs.share).toHaveBeenCalled());
-  const path = files.paths().find((stored) => files.uri(stored) === dialogs.share.mock.lastCall[0]);
-  return String(await files.read(path));
+  const path = dialogs.share.mock.lastCall[0].replace(files.uri(''), '');
+  return { name: path.split('/').at(-1), bytes: await files.read(path) };
+}
+
+/** Takes Markdown from the export sheet, and gives the text of the file that is shared. */
+export async function sharedMarkdown(app) {
+  await tap(/Markdown/);
+  return String((await sharedFile(app)).bytes);
 }
 
 export async function titlesFoundBy(app, query) {

@@ -4,6 +4,7 @@ import type { Kept, KeptValues } from '../storage/kept-values.ts';
 import { isSettled, PENDING_PURCHASE } from './pending-purchase.ts';
 
 export const SERVER_QUERIES = 'server';
+export const ACCOUNT_QUERY = [SERVER_QUERIES, 'account'];
 
 // Copies of what the server last said, to show at launch and offline.
 export const ACCOUNT: Kept<Account | null> = { key: 'account/state', initial: null };
@@ -37,4 +38,9 @@ export async function startNewAccount(values: KeptValues): Promise<void> {
 /** Reads the balance and the ledger again. */
 export function refreshAccount(queries: QueryClient): void {
   void queries.invalidateQueries({ queryKey: [SERVER_QUERIES] });
+}
+
+/** Settles once the kept account is up to date, or the backend has failed to answer. */
+export function awaitFreshAccount(queries: QueryClient): Promise<void> {
+  return queries.refetchQueries({ queryKey: ACCOUNT_QUERY });
 }

@@ -1,16 +1,14 @@
-import { totalCredits } from '@multitool/contract';
 import { router } from 'expo-router';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../i18n/format.ts';
 import { Chip } from '../ui/chip.tsx';
-import { useAccount } from './use-account.ts';
+import { useBalance } from './use-account.ts';
 
 export function BalanceChip() {
   const { t } = useTranslation();
   const format = useFormat();
-  const account = useAccount();
-  const count = account ? totalCredits(account.balance) : 0;
+  const count = useBalance();
   return (
     <Chip
       highlighted

@@ -1,10 +1,6 @@
 import { isSettled, pollInterval } from './pending-purchase.ts';
 
-const pack = { product: { pack: 100 }, packCreditsBefore: 40, startedAt: 0 };
-const account = (packRemaining) => ({
-  entitlement: { status: 'active' },
-  balance: { packRemaining },
-});
+const pack = { product: { pack: 100 }, packsBefore: 2, startedAt: 0 };
 
 test.each([
   [0, 5_000],
@@ -14,14 +10,14 @@ test.each([
   expect(pollInterval(pack, now)).toBe(interval);
 });
 
-test('a pack is still pending 90 seconds on, if the balance has not moved', () => {
-  expect(isSettled(pack, account(40), 90_000)).toBe(false);
+test('a pack is still pending 90 seconds on, if the server has not counted it', () => {
+  expect(isSettled(pack, { packsBought: 2 }, 90_000)).toBe(false);
 });
 
-test('a pack is settled when its credits are there', () => {
-  expect(isSettled(pack, account(140), 1_000)).toBe(true);
+test('a pack is settled when the server has counted it', () => {
+  expect(isSettled(pack, { packsBought: 3 }, 1_000)).toBe(true);
 });
 
 test('a purchase that never arrives stops blocking others after an hour', () => {
-  expect(isSettled(pack, account(40), 3_600_001)).toBe(true);
+  expect(isSettled(pack, { packsBought: 2 }, 3_600_001)).toBe(true);
 });

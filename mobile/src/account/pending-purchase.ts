@@ -10,7 +10,7 @@ const WAIT_AT_MOST_MS = 3_600_000;
 /** Something that the store has taken, and the server has not confirmed yet. */
 export interface PendingPurchase {
   product: Product;
-  packCreditsBefore: number;
+  packsBefore: number;
   startedAt: number;
 }
 
@@ -19,10 +19,10 @@ export const PENDING_PURCHASE: Kept<PendingPurchase | null> = {
   initial: null,
 };
 
-function hasArrived({ product, packCreditsBefore }: PendingPurchase, account: Account): boolean {
+function hasArrived({ product, packsBefore }: PendingPurchase, account: Account): boolean {
   return 'plan' in product
     ? allowsTools(account.entitlement.status)
-    : account.balance.packRemaining > packCreditsBefore;
+    : account.packsBought > packsBefore;
 }
 
 export function isSettled(purchase: PendingPurchase, account: Account, now: number): boolean {
@@ -30,5 +30,5 @@ export function isSettled(purchase: PendingPurchase, account: Account, now: numb
 }
 
 export function pollInterval(purchase: PendingPurchase | null, now: number): number | false {
-  return purchase !== null && now - purchase.startedAt < POLL_FOR_MS && POLL_EVERY_MS;
+  return purchase && now - purchase.startedAt < POLL_FOR_MS ? POLL_EVERY_MS : false;
 }

@@ -1,10 +1,10 @@
-import type { Account } from '@multitool/contract';
+import { totalCredits, type Account } from '@multitool/contract';
 import { onlineManager, queryOptions, useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useApi } from '../api/api.ts';
 import { useStorage } from '../storage/storage.ts';
 import { useKept } from '../storage/use-kept.ts';
-import { ACCOUNT, keepAccount, SERVER_QUERIES } from './account.ts';
+import { ACCOUNT, ACCOUNT_QUERY, keepAccount } from './account.ts';
 import { PENDING_PURCHASE, pollInterval } from './pending-purchase.ts';
 
 const UNREACHABLE_RETRY_MS = 5_000;
@@ -14,11 +14,16 @@ export function useAccount(): Account | null {
   return useKept(ACCOUNT)[0];
 }
 
-export function useAccountQuery() {
+export function useBalance(): number {
+  const account = useAccount();
+  return account ? totalCredits(account.balance) : 0;
+}
+
+function useAccountQuery() {
   const api = useApi();
   const { values } = useStorage();
   return queryOptions({
-    queryKey: [SERVER_QUERIES, 'account'],
+    queryKey: ACCOUNT_QUERY,
     queryFn: async ({ signal }) => {
       const account = await api.account();
       // A newer read has started, and this answer could overwrite it.

@@ -18,7 +18,6 @@ export function usePrices() {
   });
 }
 
-/** Has the server ask the store what this user owns. */
 function useSync() {
   const api = useApi();
   const queries = useQueryClient();
@@ -51,8 +50,7 @@ export function usePurchase() {
       // A change of plan takes effect at the next renewal, so there is nothing to wait for.
       if ('plan' in product && isSubscribed(before)) return 'scheduled';
 
-      const packCreditsBefore = before?.balance.packRemaining ?? 0;
-      await setPending({ product, packCreditsBefore, startedAt: Date.now() });
+      await setPending({ product, packsBefore: before?.packsBought ?? 0, startedAt: Date.now() });
       check.mutate();
       return outcome;
     },

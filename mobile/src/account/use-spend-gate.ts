@@ -3,8 +3,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { CONSENTED_PROVIDERS } from '../storage/settings.ts';
 import { useStorage } from '../storage/storage.ts';
 import { useDetour } from '../ui/use-detour.ts';
-import { ACCOUNT, isSubscribed } from './account.ts';
-import { useAccountQuery, useConnection } from './use-account.ts';
+import { ACCOUNT, awaitFreshAccount, isSubscribed } from './account.ts';
+import { useConnection } from './use-account.ts';
 
 export const PAYWALL_ROUTE = '/paywall';
 export const CONSENT_ROUTE = '/sheets/consent';
@@ -17,7 +17,6 @@ export const topUpRoute = (credits: number) => `/sheets/not-enough-credits?neede
 export function useSpendGate(): (credits: number) => Promise<boolean> {
   const { values } = useStorage();
   const queries = useQueryClient();
-  const accountQuery = useAccountQuery();
   const online = useConnection() === 'online';
   const detour = useDetour();
 
@@ -38,7 +37,7 @@ export function useSpendGate(): (credits: number) => Promise<boolean> {
     if (!online) return false;
     const canPay = ({ balance }: Account) => totalCredits(balance) >= credits;
     // A renewal or another phone may have changed the answer since we last heard.
-    if (!holds(isSubscribed) || !holds(canPay)) await queries.refetchQueries(accountQuery);
+    if (!holds(isSubscribed) || !holds(canPay)) await awaitFreshAccount(queries);
     return (
       (await passes(isSubscribed, PAYWALL_ROUTE)) &&
       (await passes(canPay, topUpRoute(credits))) &&

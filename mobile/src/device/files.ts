@@ -3,7 +3,6 @@ import { Directory, File, Paths } from 'expo-file-system';
 export interface Transfer {
   url: string;
   headers: Record<string, string>;
-  signal?: AbortSignal;
 }
 
 /**
@@ -28,7 +27,7 @@ export interface Files {
   download: (transfer: Transfer, path: string) => Promise<void>;
   upload: (
     path: string,
-    transfer: Transfer & { method: 'POST' | 'PUT' },
+    transfer: Transfer & { method: 'POST' | 'PUT'; signal?: AbortSignal },
   ) => Promise<{ status: number; body: string }>;
 }
 
@@ -58,9 +57,9 @@ export const phoneFiles: Files = {
     if (exists) (isDirectory ? folderAt(path) : fileAt(path)).delete();
   },
   freeBytes: () => Paths.availableDiskSpace,
-  async download({ url, headers, signal }, path) {
+  async download({ url, headers }, path) {
     const partial = destinationAt(`${path}.partial`);
-    await File.downloadFileAsync(url, partial, { headers, signal, idempotent: true });
+    await File.downloadFileAsync(url, partial, { headers, idempotent: true });
     await partial.move(fileAt(path), { overwrite: true });
   },
   upload: (path, { url, method, headers, signal }) =>

@@ -1,19 +1,22 @@
-import { phoneAudio } from './audio/phone-audio.ts';
+import { createAudio } from './audio/audio.ts';
 import { phoneCallAudio } from './audio/call-audio.ts';
 import { phoneConnectivity } from './connectivity.ts';
 import type { Device } from './device.ts';
 import { phoneDialogs } from './dialogs.ts';
 import { phoneFiles } from './files.ts';
 import { phoneLayout } from './layout.ts';
-import { phonePermissions } from './permissions.ts';
-import { phonePhotos } from './photos.ts';
-import { phonePrinter } from './printer.ts';
+import {
+  lazyAudioDriver,
+  lazyPermissions,
+  lazyPhotos,
+  lazyPrinter,
+  lazyWeb,
+} from './lazy-adapters.tsx';
 import { phoneSecrets } from './secrets.ts';
 import { openPhoneSqlite } from './sqlite.ts';
-import { phoneWeb } from './web.tsx';
 
 export function phoneDevice({ store, reportError }: Pick<Device, 'store' | 'reportError'>): Device {
-  const audio = phoneAudio();
+  const audio = createAudio(lazyAudioDriver(), phoneFiles);
   return {
     openSqlite: openPhoneSqlite,
     files: phoneFiles,
@@ -22,12 +25,12 @@ export function phoneDevice({ store, reportError }: Pick<Device, 'store' | 'repo
     connectivity: phoneConnectivity,
     layout: phoneLayout,
     dialogs: phoneDialogs,
-    permissions: phonePermissions,
-    photos: phonePhotos,
+    permissions: lazyPermissions,
+    photos: lazyPhotos,
     audio,
     callAudio: phoneCallAudio(audio),
-    webViews: phoneWeb,
-    printer: phonePrinter,
+    webViews: lazyWeb,
+    printer: lazyPrinter,
     reportError,
   };
 }

@@ -85,10 +85,15 @@ describe('redrawing', () => {
     return { picture, context, loads: ImageManipulator.manipulate.mock.calls };
   }
 
-  test('a photo is decoded within 2,048 px, and encoded afresh as a JPEG', async () => {
-    const { loads, picture } = await redraw();
+  test('a photo is decoded within 2,048 px', async () => {
+    const { loads } = await redraw();
 
     expect(loads).toEqual([['file:///documents/in', BOUNDS]]);
+  });
+
+  test('a photo is encoded afresh as a JPEG', async () => {
+    const { picture } = await redraw();
+
     expect(picture.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.9 });
   });
 

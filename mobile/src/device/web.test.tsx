@@ -62,10 +62,17 @@ test('a static page runs no scripts', async () => {
   expect((await viewOf('StaticPage')).javaScriptEnabled).toBe(false);
 });
 
-test('a static page passes a link on, and stays as it is', async () => {
+test('a static page follows no link', async () => {
+  const view = await viewOf('StaticPage');
+
+  expect(view.onShouldStartLoadWithRequest({ url: 'https://example.org/' })).toBe(false);
+});
+
+test('a static page passes a tapped link on', async () => {
   const onLinkPress = jest.fn();
   const view = await viewOf('StaticPage', { onLinkPress });
 
-  expect(view.onShouldStartLoadWithRequest({ url: 'https://example.org/' })).toBe(false);
+  view.onShouldStartLoadWithRequest({ url: 'https://example.org/' });
+
   expect(onLinkPress).toHaveBeenCalledWith('https://example.org/');
 });

@@ -9,6 +9,7 @@ export interface TrackerServices {
   locale: () => string;
   /** Called when credits have moved, and when the backend could not be reached. */
   refreshAccount: () => void;
+  reportError: (error: unknown) => void;
 }
 
 /** What one try at bringing a job to its end works with. */

@@ -1,10 +1,15 @@
+import { mkdtempDisposableSync, readdirSync, readFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { nodeSqlite } from '../../test/node-sqlite.ts';
 import { addItem, emptyStorage } from '../../test/storage.ts';
 import { draft } from '../storage/drafts.ts';
+import { getItem } from '../storage/items.ts';
 import { listReceipts } from '../storage/receipts.ts';
 import { addReport, pendingReports } from '../storage/reports.ts';
 import { LANGUAGE } from '../storage/settings.ts';
 import { clearHistory, deleteItem, removeLeftovers } from './delete-history.ts';
-import { insertJob, markEndedJobsSeen, pendingJobs, saveResult } from './job-rows.ts';
+import { insertJob, markEndedJobsSeen, pendingJobIds, saveResult } from './job-rows.ts';
 
 async function withRunningEdit(itemId = 'edited') {
   const storage = await emptyStorage();
@@ -40,12 +45,50 @@ test('deleting an item has the server cancel its running job', async () => {
   expect(await storage.read(listReceipts)).toEqual([{ jobId: 'job', abandoned: 1 }]);
 });
 
+describe("the database's files", () => {
+  let folder;
+  beforeEach(() => {
+    folder = mkdtempDisposableSync(join(tmpdir(), 'history-'));
+  });
+  afterEach(() => folder.remove());
+
+  const filesHolding = (word) =>
+    readdirSync(folder.path).filter((name) => readFileSync(join(folder.path, name)).includes(word));
+
+  test.each([
+    ['a deleted item', (storage) => deleteItem(storage, 'diary')],
+    ['a cleared history', clearHistory],
+  ])('hold no word of %s', async (_, remove) => {
+    const storage = await emptyStorage(nodeSqlite(join(folder.path, 'history.db')));
+    await addItem(storage, 'diary', { text: 'quokka' });
+
+    await remove(storage);
+
+    expect(filesHolding('quokka')).toEqual([]);
+  });
+});
+
+test('Clear all works on a disk that has no room until the files are gone', async () => {
+  const sqlite = nodeSqlite();
+  const storage = await emptyStorage(sqlite);
+  await addItem(storage, 'kite');
+  const { getAllAsync } = sqlite;
+  sqlite.getAllAsync = (statement, values) =>
+    statement.includes('DELETE') && storage.files.paths().length > 0
+      ? Promise.reject(new Error('database or disk is full'))
+      : getAllAsync(statement, values);
+
+  await clearHistory(storage);
+
+  expect(await storage.read((sql) => getItem(sql, 'kite'))).toBeNull();
+});
+
 test('Clear all lets a job that is paid for, and not in History yet, go on with its files', async () => {
   const storage = await withRunningEdit();
 
   await clearHistory(storage);
 
-  expect(await storage.read(pendingJobs)).toHaveLength(1);
+  expect(await storage.read(pendingJobIds)).toEqual(['job']);
   expect(storage.files.paths()).toEqual(['items/edited/original.jpg']);
 });
 
@@ -89,7 +132,7 @@ test('Clear all removes drafts', async () => {
 
 test("a failed job's files go once the user has seen it fail", async () => {
   const storage = await withFailedEdit();
-  await storage.write((sql) => markEndedJobsSeen(sql, '/edit'));
+  await storage.write((sql) => markEndedJobsSeen(sql, 'edited'));
 
   await removeLeftovers(storage);
 

@@ -1,5 +1,4 @@
 import { ToolOutputs, type JobTool } from '@multitool/contract';
-import { itemFolder } from '../storage/folders.ts';
 import { addReceipt } from '../storage/receipts.ts';
 import type { Attempt } from './attempt.ts';
 import { downloadOutput } from './download-output.ts';
@@ -17,14 +16,14 @@ export async function finishJob<Name extends JobTool>(
   attempt: Attempt,
 ): Promise<void> {
   const { storage } = attempt;
+  const { updateDraft, save } = HANDLERS[job.tool];
   const result = await resultOf(job, attempt);
-  const stillWanted = await storage.write(async (sql) => {
-    if (!(await saveResult(sql, job.id, result))) return false;
-    if (result.output !== null) await HANDLERS[job.tool].save(sql, job, result.output);
+  if (result.output !== null) await updateDraft?.(storage.values, job, result.output);
+  await storage.write(async (sql) => {
+    if (!(await saveResult(sql, job.id, result))) return;
+    if (result.output !== null) await save(sql, job, result.output);
     await addReceipt(sql, { jobId: job.id, abandoned: result.status === 'canceled' ? 1 : 0 });
-    return true;
   });
-  if (!stillWanted) storage.files.remove(itemFolder(job.itemId));
 }
 
 async function resultOf<Name extends JobTool>(
@@ -33,8 +32,7 @@ async function resultOf<Name extends JobTool>(
 ): Promise<JobResult<ToolOutputs[Name]>> {
   try {
     const ended = await runOnServer(job, attempt);
-    const output = ToolOutputs.shape[job.tool].nullable().parse(ended.output) as
-      ToolOutputs[Name] | null;
+    const output = readOutput(job.tool, ended.output, attempt);
     if (output !== null) await downloadFiles(job, output, attempt);
     const { status, cutOff, costCredits, refundedCredits, errorCode } = ended;
     return {
@@ -51,6 +49,14 @@ async function resultOf<Name extends JobTool>(
     const status = failure ? 'failed' : 'canceled';
     return { status, output: null, cutOff: false, costCredits: 0, refundedCredits: 0, failure };
   }
+}
+
+/** An output that cannot be read is our fault. It stays on the server, for a mended app to fetch. */
+function readOutput<Name extends JobTool>(tool: Name, output: unknown, { reportError }: Attempt) {
+  const parsed = ToolOutputs.shape[tool].nullable().safeParse(output);
+  if (parsed.success) return parsed.data as ToolOutputs[Name] | null;
+  reportError(parsed.error);
+  throw parsed.error;
 }
 
 async function downloadFiles<Name extends JobTool>(

@@ -58,8 +58,9 @@ export async function latestJobOnScreen<Name extends JobTool>(
   return row ? fromRow<Name>(row) : null;
 }
 
-export async function pendingJobs(sql: Sql): Promise<Pick<LocalJob, 'id' | 'itemId'>[]> {
-  return sql`SELECT id, itemId FROM jobs WHERE result IS NULL ORDER BY createdAt`;
+export async function pendingJobIds(sql: Sql): Promise<string[]> {
+  const rows = await sql<JobRow>`SELECT id FROM jobs WHERE result IS NULL ORDER BY createdAt`;
+  return rows.map(({ id }) => id);
 }
 
 /** Jobs that are running, or that ended while the user was elsewhere. */
@@ -69,10 +70,10 @@ export async function unseenJobs(sql: Sql): Promise<LocalJob[]> {
   return rows.map(fromRow);
 }
 
-export async function markEndedJobsSeen(sql: Sql, screen: string): Promise<void> {
+export async function markEndedJobsSeen(sql: Sql, itemId: string): Promise<void> {
   await sql`
     UPDATE jobs SET seenAt = ${new Date().toISOString()}
-    WHERE screen = ${screen} AND seenAt IS NULL AND result IS NOT NULL`;
+    WHERE itemId = ${itemId} AND seenAt IS NULL AND result IS NOT NULL`;
 }
 
 export async function saveRequest(sql: Sql, id: string, request: JobRequest): Promise<void> {

@@ -1,3 +1,4 @@
+import type { ReportRequest } from '@multitool/contract';
 import { Mutex } from 'async-mutex';
 import { isRefusal, Refusal } from '../api/errors.ts';
 import { listReceipts, removeReceipt, type Receipt } from '../storage/receipts.ts';
@@ -13,8 +14,18 @@ import type { TrackerServices } from './attempt.ts';
 export function createOutbox({ api, storage }: TrackerServices): () => Promise<void> {
   const lock = new Mutex();
 
+  async function putReport(id: string, report: ReportRequest) {
+    try {
+      await api.putReport(id, report);
+    } catch (error) {
+      if (!isRefusal(error, 'not_found')) throw error;
+      // The job belongs to an identity that this phone has lost, so the report may not name it.
+      await api.putReport(id, { ...report, jobId: id });
+    }
+  }
+
   async function sendReport({ id, jobId, reason, comment, content, mediaPath }: Report) {
-    await api.putReport(id, { jobId, reason, comment, content }).catch(unlessFinal);
+    await putReport(id, { jobId, reason, comment, content }).catch(unlessFinal);
     if (mediaPath !== null) await api.putReportMedia(id, mediaPath).catch(unlessFinal);
     await storage.write(async (sql) => {
       await markReportSent(sql, id);

@@ -1,5 +1,6 @@
 import type { JobTool, MediaPath, ToolInputs, ToolOutputs } from '@multitool/contract';
 import type { Sql } from '../storage/database.ts';
+import type { KeptValues } from '../storage/kept-values.ts';
 import type { Storage } from '../storage/storage.ts';
 
 export interface StartedJob<Input> {
@@ -31,6 +32,8 @@ interface Handler<Input, ServerInput, Output> {
   serverInput: (job: StartedJob<Input>, sending: Sending) => ServerInput | Promise<ServerInput>;
   /** The files to download before `save`. Each is then at `outputFile(job, path)`. */
   mediaOf?: (output: Output) => MediaPath[];
+  /** For an output that changes a draft. It runs before `save`, and again after a crash. */
+  updateDraft?: (values: KeptValues, job: StartedJob<Input>, output: Output) => Promise<void>;
   /** Writes an output, whole or partial, to History, in the transaction that ends the job. */
   save: (sql: Sql, job: StartedJob<Input>, output: Output) => Promise<void>;
 }

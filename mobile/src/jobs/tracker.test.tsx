@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { goBack, tap } from '../../test/app.tsx';
-import { ask, inChat, send } from '../../test/chatting.ts';
+import { goBack, goTo, tap } from '../../test/app.tsx';
+import { ask, exchange, inChat, send } from '../../test/chatting.ts';
 import { refusal } from '../../test/mock-jobs.ts';
 
 async function midAnswer() {
@@ -64,6 +64,15 @@ test('the server may erase an answer only once the phone has stored it', async (
   await waitFor(() => expect(storedByThen).toContain('Blue'));
 });
 
+test('a result that the app cannot read is reported', async () => {
+  const { app, job } = await midAnswer();
+  const reportError = app.device.reportError.mockImplementation();
+
+  job.succeed({ not: 'an answer' });
+
+  await waitFor(() => expect(reportError).toHaveBeenCalled());
+});
+
 test('Home shows a job that is still running', async () => {
   await midAnswer();
 
@@ -90,6 +99,26 @@ test('a job that the server has forgotten is not bought again', async () => {
 
   await screen.findByText('This result is no longer on the server');
   expect(app.backend.jobs).toEqual([]);
+});
+
+test('a file that arrives after its item was deleted is not left behind', async () => {
+  const app = await inChat();
+  const slowFile = Promise.withResolvers();
+  app.backend.override('get', '/media/:id/:file', () => slowFile.promise);
+  const download = jest.spyOn(app.device.files, 'download');
+  await exchange(app, 'Tea?', 'Boil the water.');
+  await tap('Read aloud · 1 credit');
+  const reading = await app.nextJob();
+  reading.part(reading.file('part-1.wav'));
+  await waitFor(() => expect(download).toHaveBeenCalled());
+  await goTo('/history');
+  await tap('Clear all');
+  await waitFor(() => expect(reading.received).toBe(true));
+
+  slowFile.resolve();
+  await download.mock.results[0].value;
+
+  await waitFor(() => expect(app.device.files.paths()).toEqual([]));
 });
 
 test('a daily limit says when it lifts', async () => {

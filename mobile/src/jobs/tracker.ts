@@ -6,7 +6,7 @@ import { pause, type TrackerServices } from './attempt.ts';
 import { isForLackOfSpace } from './download-output.ts';
 import { finishJob } from './finish-job.ts';
 import { HANDLERS } from './handlers.ts';
-import { getJob, insertJob, pendingJobs, requestCancel } from './job-rows.ts';
+import { getJob, insertJob, pendingJobIds, requestCancel } from './job-rows.ts';
 import type { LocalJob } from './local-job.ts';
 import { createOutbox } from './outbox.ts';
 import { createProgressBoard } from './progress.ts';
@@ -48,12 +48,19 @@ export function createJobTracker(services: TrackerServices) {
         await pause(Math.min(wait, LONGEST_RETRY_MS), signals.nudge);
       }
       controls.nudge = new AbortController();
-      job = await storage.read((sql) => getJob(sql, id));
+      job = await readAgain(job);
     }
 
     followed.delete(id);
     progress.clear(id);
     if (job?.result) await announceEnd(job);
+  }
+
+  async function readAgain({ id, itemId }: LocalJob) {
+    const job = await storage.read((sql) => getJob(sql, id));
+    // Its item has been deleted, and a download may have landed since.
+    if (!job) storage.files.remove(itemFolder(itemId));
+    return job;
   }
 
   function holdUp(id: string, error: unknown) {
@@ -109,7 +116,7 @@ export function createJobTracker(services: TrackerServices) {
     /** Takes up whatever is unfinished, and lets go of jobs that have been deleted. */
     async resume() {
       const before = [...followed];
-      const pending = (await storage.read(pendingJobs)).map(({ id }) => id);
+      const pending = await storage.read(pendingJobIds);
       for (const [id, { nudge, canceled }] of before) {
         if (!pending.includes(id)) canceled.abort();
         nudge.abort();

@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, AppState } from 'react-native';
-import { useConnection } from '../account/use-account.ts';
+import { useAccount, useConnection } from '../account/use-account.ts';
 import { haptics } from '../ui/haptics.ts';
 import { useJobTracker } from './tracker.ts';
 
-/** Resumes jobs at launch, on foreground and on reconnect, and lets the user feel and hear one end. */
+/** Resumes jobs at launch, on foreground and on reconnect. */
 export function useJobTracking(): void {
-  const { t } = useTranslation();
   const tracker = useJobTracker();
   const online = useConnection() === 'online';
+  const account = useAccount();
 
   useEffect(() => {
     if (!online) return;
@@ -20,6 +20,14 @@ export function useJobTracking(): void {
     return () => subscription.remove();
   }, [tracker, online]);
 
+  // A phone says that it is connected a little too early. An account just read proves that it is.
+  useEffect(() => void tracker.sendOutbox(), [tracker, account]);
+}
+
+/** Lets the user feel and hear a job end. */
+export function useJobEndSignals(): void {
+  const { t } = useTranslation();
+  const tracker = useJobTracker();
   useEffect(
     () =>
       tracker.onEnded(({ tool, result }) => {

@@ -1,7 +1,7 @@
 import { replyPath, saveRecord, withEnd } from './call-record.ts';
 import { changeRecord, type CallServices, type CallStore } from './call-state.ts';
 import { toWav } from './pcm.ts';
-import { listAsUnsettled, settleCall } from './settle.ts';
+import { listAsUnsettled, settleCall, type UnsettledCall } from './settle.ts';
 
 export type CallKeeper = ReturnType<typeof createCallKeeper>;
 
@@ -13,10 +13,13 @@ export function createCallKeeper(services: CallServices, store: CallStore) {
 
   /** Each save writes the whole record, so it makes up for any that failed. */
   async function closeTurn(): Promise<void> {
-    const { openTurnId } = store.getState();
+    const { record, openTurnId } = store.getState();
+    const turn = record.turns.find((each) => each.id === openTurnId);
     const sound = replySound.splice(0);
     store.setState({ openTurnId: null });
-    if (openTurnId && sound.length > 0) await keepSound(openTurnId, sound).catch(reportError);
+    list(unsettled());
+    // A refusal withdraws a reply's words, and its sound goes with them.
+    if (turn?.reply && sound.length > 0) await keepSound(turn.id, sound).catch(reportError);
     try {
       await storage.write((sql) => saveRecord(sql, store.getState().record));
       store.setState({ unsaved: false });
@@ -31,12 +34,17 @@ export function createCallKeeper(services: CallServices, store: CallStore) {
     changeRecord(store, { replayable: [...store.getState().record.replayable, turnId] });
   }
 
-  function list(overdue: boolean) {
-    listAsUnsettled(storage.values, { id, overdue }).catch(reportError);
+  function unsettled(): UnsettledCall {
+    const { record } = store.getState();
+    return { id, overdue: false, blank: record.turns.length === 0 ? record : null };
+  }
+
+  function list(call: UnsettledCall) {
+    listAsUnsettled(storage.values, call).catch(reportError);
   }
 
   return {
-    openCall: () => list(false),
+    openCall: () => list(unsettled()),
     closeTurn,
     addSound(pcm: ArrayBuffer) {
       if (setup.tool === 'interpret') replySound.push(pcm);
@@ -44,10 +52,10 @@ export function createCallKeeper(services: CallServices, store: CallStore) {
     async closeCall() {
       await closeTurn();
       try {
-        const end = await settleCall(services, id);
+        const end = await settleCall(services, unsettled());
         if (end) changeRecord(store, withEnd(store.getState().record, end));
       } catch {
-        list(true);
+        list({ ...unsettled(), overdue: true });
       }
       services.refreshAccount();
     },

@@ -15,10 +15,12 @@ export interface SettleServices {
   tracker: JobTracker;
 }
 
-interface UnsettledCall {
+export interface UnsettledCall {
   id: string;
   /** It has ended, but the server could not be asked about it then. */
   overdue: boolean;
+  /** Its record while it has no turn, and so no item. After that, a missing item was deleted. */
+  blank: CallRecord | null;
 }
 
 /** A call is listed before it is dialled, so that one the app is killed in is settled too. */
@@ -38,7 +40,7 @@ export function listAsUnsettled(values: KeptValues, call: UnsettledCall): Promis
  */
 export async function settleCall(
   { api, storage, tracker }: SettleServices,
-  id: string,
+  { id, blank }: UnsettledCall,
 ): Promise<CallEnd | null> {
   const end = await api.cancelJob(id).then(callEndOf, (error: unknown) => {
     if (isRefusal(error, 'not_found')) return null;
@@ -47,8 +49,10 @@ export async function settleCall(
   await storage.write(async (sql) => {
     const item = await getItem<CallRecord>(sql, id);
     if (!item) storage.files.remove(itemFolder(id));
-    if (item && end) await saveRecord(sql, withEnd(item.content, end), new Date(item.updatedAt));
-    if (end) await addReceipt(sql, { jobId: id, abandoned: 0 });
+    if (!end) return;
+    if (item) await saveRecord(sql, withEnd(item.content, end), new Date(item.updatedAt));
+    else if (blank) await saveRecord(sql, withEnd(blank, end));
+    await addReceipt(sql, { jobId: id, abandoned: 0 });
   });
   await storage.values.set(UNSETTLED_CALLS, othersThan(storage.values, id));
   void tracker.sendOutbox();

@@ -25,7 +25,7 @@ test('the microphone is sent as 16-bit samples', async () => {
   expect(new Int16Array(onSpeech.mock.lastCall[0])).toEqual(new Int16Array(1600).fill(8191));
 });
 
-test('a reply that comes back through the microphone is not sent, so it makes no turn and ends no silence', async () => {
+test('a reply that comes back through the microphone is not sent', async () => {
   const { audio, turns, onSpeech } = await onTheLine();
 
   turns.play(reply(2000));

@@ -17,11 +17,11 @@ export function useCallSettling(): void {
   const online = useConnection() === 'online';
   const [calls] = useKept(UNSETTLED_CALLS);
   const [fromEarlierLaunches] = useState(calls);
-  const id = calls.find((call) => call.overdue || fromEarlierLaunches.includes(call))?.id;
+  const next = calls.find((call) => call.overdue || fromEarlierLaunches.includes(call));
 
   useEffect(() => {
-    if (!online || !id) return;
+    if (!online || !next) return;
     const refresh = () => refreshAccount(queries);
-    settleCall({ api, storage, tracker }, id).then(refresh, refresh);
-  }, [api, storage, tracker, queries, online, id]);
+    settleCall({ api, storage, tracker }, next).then(refresh, refresh);
+  }, [api, storage, tracker, queries, online, next]);
 }

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useConnection } from '../account/use-account.ts';
 import { useFormat } from '../i18n/format.ts';
 import type { LocalJob } from '../jobs/local-job.ts';
 import { useJobTracker } from '../jobs/tracker.ts';
 import { useProgress } from '../jobs/use-job.ts';
+import { BusyLine } from '../ui/busy-line.tsx';
 import { Button } from '../ui/button.tsx';
 import { Card } from '../ui/card.tsx';
 import { Notice } from '../ui/notice.tsx';
 import { Text } from '../ui/text.tsx';
-import { space, useTheme } from '../ui/theme.ts';
 import { useElapsedSeconds } from '../ui/use-elapsed-seconds.ts';
 
 /** What a running job is really doing, in words. */
@@ -16,6 +17,8 @@ export function useStageLabel(job: LocalJob): string {
   const { t } = useTranslation();
   const stage = useProgress(job.id, 'stage');
   const waitingFor = useProgress(job.id, 'waitingFor');
+  // A job is not followed at all after a launch with no network.
+  if (useConnection() === 'offline') return t('job.waitingFor.connection');
   if (waitingFor) return t(`job.waitingFor.${waitingFor}`);
   return t(`job.stage.${job.cancelRequested ? 'stopping' : (stage ?? 'working')}`);
 }
@@ -30,15 +33,10 @@ export function Elapsed({ since }: { since: string }) {
 }
 
 export function StageLine({ job }: { job: LocalJob }) {
-  const { colors } = useTheme();
   return (
-    <View style={styles.line}>
-      <ActivityIndicator aria-hidden color={colors.accent} />
-      <Text variant="strong" aria-live="polite" style={styles.stage}>
-        {useStageLabel(job)}
-      </Text>
+    <BusyLine label={useStageLabel(job)}>
       <Elapsed since={job.createdAt} />
-    </View>
+    </BusyLine>
   );
 }
 
@@ -77,8 +75,4 @@ export function CancelJobButton({ job }: { job: LocalJob }) {
   );
 }
 
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  stage: { flex: 1 },
-  time: { fontVariant: ['tabular-nums'] },
-});
+const styles = StyleSheet.create({ time: { fontVariant: ['tabular-nums'] } });

@@ -11,6 +11,10 @@ interface ReportButtonProps {
   captioned?: boolean;
 }
 
+export function useReportStatus(jobId: string) {
+  return useLocalQuery(['report', jobId], (sql) => reportStatusOf(sql, jobId));
+}
+
 export function ReportedBadge() {
   const { t } = useTranslation();
   return <Badge hue="speak" label={t('report.badge')} />;
@@ -19,7 +23,7 @@ export function ReportedBadge() {
 /** Opens the Report sheet, and gives way to the badge once the result has been reported. */
 export function ReportButton({ job, captioned }: ReportButtonProps) {
   const { t } = useTranslation();
-  const status = useLocalQuery(['report', job.id], (sql) => reportStatusOf(sql, job.id));
+  const status = useReportStatus(job.id);
   if (status) return <ReportedBadge />;
   return (
     <IconButton

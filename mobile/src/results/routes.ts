@@ -1,4 +1,5 @@
 import type { Tool } from '@multitool/contract';
+import type { LocalJob } from '../jobs/local-job.ts';
 import type { Item } from '../storage/items.ts';
 
 export function toolRoute(tool: Tool): string {
@@ -7,6 +8,11 @@ export function toolRoute(tool: Tool): string {
 
 export function conversationRoute(id: string): string {
   return `/chat?id=${id}`;
+}
+
+/** A tool's own screen can have several jobs, so it is told which one to show. */
+export function jobRoute({ id, tool }: LocalJob, screen: string): string {
+  return screen === toolRoute(tool) ? `${screen}?jobId=${id}` : screen;
 }
 
 /** The screen that shows a saved item. */

@@ -22,6 +22,11 @@ export interface Database {
   transaction: <Result>(task: SqlTask<Result>) => Promise<Result>;
 }
 
+/** Until this is run, deleted text can still be read from the database's log. */
+export async function emptyLog(sql: Sql): Promise<void> {
+  await sql`PRAGMA wal_checkpoint(TRUNCATE)`;
+}
+
 export async function openDatabase(
   connection: SqliteConnection,
   migrations = MIGRATIONS,

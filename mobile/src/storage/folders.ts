@@ -11,9 +11,14 @@ export function itemFolder(itemId: string): string {
   return `${ITEMS_FOLDER}/${itemId}`;
 }
 
+/** With its dot. */
+export function extensionOf(path: string): string {
+  return path.slice(path.lastIndexOf('.'));
+}
+
 /** Copies a file into a folder under a new name, and returns the copy's path. */
 export async function copyToFolder(files: Files, path: string, folder: string): Promise<string> {
-  const copy = `${folder}/${randomUUID()}${path.slice(path.lastIndexOf('.'))}`;
+  const copy = `${folder}/${randomUUID()}${extensionOf(path)}`;
   await files.copyIn(files.uri(path), copy);
   return copy;
 }

@@ -1,10 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RowGroup } from './card.tsx';
 import { IconTile, type Hue } from './icon-tile.tsx';
 import type { Glyph } from './icon.tsx';
-import { ActionRow } from './row.tsx';
-import { Section } from './section.tsx';
 import { Text } from './text.tsx';
 import { space } from './theme.ts';
 
@@ -26,26 +22,6 @@ export function EmptyState({ icon, hue, title, detail }: EmptyStateProps) {
         {detail}
       </Text>
     </View>
-  );
-}
-
-/** Prompts to tap, for a tool that has nothing to show yet. */
-export function Examples({
-  examples,
-  onPick,
-}: {
-  examples: string[];
-  onPick: (example: string) => unknown;
-}) {
-  const { t } = useTranslation();
-  return (
-    <Section title={t('common.examples')}>
-      <RowGroup>
-        {examples.map((example) => (
-          <ActionRow key={example} title={example} onPress={() => onPick(example)} />
-        ))}
-      </RowGroup>
-    </Section>
   );
 }
 

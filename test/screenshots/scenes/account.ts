@@ -1,14 +1,5 @@
-export default async function account({
-  t,
-  page,
-  tap,
-  see,
-  control,
-  subscribe,
-  openTool,
-  back,
-  shot,
-}) {
+export default async function account(app) {
+  const { t, page, tap, see, control, subscribe, openTool, back, shot } = app;
   await tap(t('history.title'), 'tab');
   await shot('history-empty');
   await subscribe();

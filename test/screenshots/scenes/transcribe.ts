@@ -2,12 +2,7 @@ import { silence } from '../../support/sample-files.ts';
 
 export default async function transcribe(app) {
   const { t, tap, see, control, openTool, back, shot, page } = app;
-
-  async function importFile(name, buffer) {
-    const chooser = page.waitForEvent('filechooser');
-    await tap(t('transcript.import'));
-    await (await chooser).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
-  }
+  const importFile = (name, buffer) => app.pickWith(t('transcribe.import'), buffer, name);
 
   await app.subscribe();
   await openTool('transcribe');
@@ -19,7 +14,7 @@ export default async function transcribe(app) {
   await shot('recording-elsewhere');
   await tap(t('recording.running'));
   await tap(t('recording.finish'));
-  await see(t('transcript.saved.title'));
+  await see(t('transcribe.saved.title'));
   await shot('ready');
 
   await back();
@@ -27,16 +22,16 @@ export default async function transcribe(app) {
   await importFile('notes.txt', Buffer.from('No sound here'));
   await see(t('failure.unsupported_media'));
   await shot('unsupported');
-  await tap(t('transcript.startOver'));
+  await tap(t('transcribe.startOver'));
   await importFile('Memo.wav', (await silence(61)).fill('#fail', 1000));
-  await tap(`${t('transcript.start')} ·`);
+  await tap(`${t('transcribe.start')} ·`);
   await see(t('failure.failed'));
   await shot('failed');
 
   await back();
   await openTool('transcribe');
   await importFile('Team meeting.wav', await silence(410));
-  await tap(`${t('transcript.start')} ·`);
+  await tap(`${t('transcribe.start')} ·`);
   await shot('working');
   await control(t('common.copy')).waitFor();
   await page.context().setOffline(true);

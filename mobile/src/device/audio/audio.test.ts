@@ -13,7 +13,8 @@ async function playing(track) {
 
 async function recording() {
   const audio = fakeAudio(fakeFiles());
-  return { ...audio, ...(await audio.recorder.start({ id: 'memo', use: 'recording' }, 60)) };
+  await audio.recorder.start({ id: 'memo', use: 'recording' }, 60);
+  return audio;
 }
 
 describe('one thing at a time', () => {
@@ -44,31 +45,38 @@ describe('one thing at a time', () => {
   });
 
   test('a late release leaves the next holder alone', async () => {
-    const { claim, player } = fakeAudio(fakeFiles());
+    const { claim } = fakeAudio(fakeFiles());
     const releaseVideo = await claim('video', jest.fn());
     await claim('call', jest.fn());
 
     releaseVideo();
 
-    expect(await player.play(SONG)).toBe(false);
+    expect(await claim('video', jest.fn())).toBeNull();
   });
 
-  test('nothing cuts off a recording', async () => {
-    const { claim, player, microphone } = await recording();
+  test('no track plays during a recording', async () => {
+    const { player } = await recording();
 
-    const answers = [await player.play(SONG), await claim('call', jest.fn())];
+    await player.play(SONG);
 
-    expect(answers).toEqual([false, null]);
+    expect(player.getState().playing).toBe(false);
+  });
+
+  test('a call cannot cut off a recording', async () => {
+    const { claim, microphone } = await recording();
+
+    await claim('call', jest.fn());
+
     expect(microphone.isOpen).toBe(true);
   });
 
   test('a recording that the system ends frees the audio', async () => {
-    const { player, microphone, ended } = await recording();
+    const { recorder, microphone, isBusy } = await recording();
 
     microphone.end();
-    await ended;
+    await recorder.ended();
 
-    expect(await player.play(SONG)).toBe(true);
+    expect(isBusy()).toBe(false);
   });
 });
 
@@ -125,4 +133,14 @@ test('a pause by the system keeps the place', async () => {
   speaker.report({ playing: false, position: 12 });
 
   expect(player.getState()).toMatchObject({ track: SONG, playing: false, position: 12 });
+});
+
+test('a track that is stopped while it is starting makes no sound', async () => {
+  const { player, speaker } = fakeAudio(fakeFiles());
+  const starting = player.play(SONG);
+
+  player.stop('song');
+  await starting;
+
+  expect(speaker.playing).toBe(false);
 });

@@ -2,12 +2,10 @@ import type { Files } from '../files.ts';
 import type { AudioDriver } from './driver.ts';
 import { createPlayer, type Player } from './player.ts';
 import { createRecorder, type Recorder } from './recorder.ts';
-import { createSession, type Claim } from './session.ts';
+import { createSession, type Session } from './session.ts';
 
 /** The one owner of the phone's audio, so that only one thing plays or records at a time. */
-export interface Audio {
-  /** For a video or a live call, which make their own sound. */
-  claim: Claim<'video' | 'call'>;
+export interface Audio extends Session {
   player: Player;
   recorder: Recorder;
   /** Lets the user choose a sound or video file. Null if they chose none. */
@@ -15,11 +13,11 @@ export interface Audio {
 }
 
 export function createAudio(driver: AudioDriver, files: Files): Audio {
-  const claim = createSession(driver);
+  const session = createSession(driver);
   return {
-    claim,
-    player: createPlayer(driver, files, claim),
-    recorder: createRecorder(driver, claim),
+    ...session,
+    player: createPlayer(driver, files, session),
+    recorder: createRecorder(driver, session),
     pickFile: driver.pickFile,
   };
 }

@@ -3,7 +3,8 @@ import { AudioModule, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { phoneAudio } from './phone-audio.ts';
+import { lazyAudioDriver } from '../lazy-adapters.tsx';
+import { createAudio } from './audio.ts';
 
 jest.mock('expo-audio', () => ({
   AudioModule: { AudioRecorder: jest.fn() },
@@ -15,9 +16,11 @@ jest.mock('expo-audio', () => ({
 }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ delete: jest.fn() })) }));
-jest.mock('../files.ts', () => ({ phoneFiles: { uri: (path) => `file:///documents/${path}` } }));
 
 jest.useFakeTimers();
+
+const phoneAudio = () =>
+  createAudio(lazyAudioDriver(), { uri: (path) => `file:///documents/${path}` });
 
 /** A native object whose methods are mocks. `emit` sends its listener an event. */
 function nativeObject(methods, fields) {
@@ -39,14 +42,28 @@ async function play(fromSeconds) {
   return { native, player };
 }
 
+/** As on iOS, its status says what it was last told to do, and its property what it is doing. */
+function nativeRecorder() {
+  const status = { durationMillis: 1500, metering: -11 };
+  const native = nativeObject('prepareToRecordAsync stop release', {
+    uri: 'file:///documents/folder/recording-1.aac',
+    isMicrophoneFree: true,
+    getStatus: () => status,
+    pause: () => (status.isRecording = native.isRecording = false),
+    record: jest.fn(() => {
+      status.isRecording = true;
+      native.isRecording = native.isMicrophoneFree;
+    }),
+  });
+  return native;
+}
+
 async function record() {
-  const uri = 'file:///documents/folder/recording-1.aac';
-  const native = nativeObject('prepareToRecordAsync record pause stop release getStatus', { uri });
-  native.getStatus.mockReturnValue({ isRecording: true, durationMillis: 1500, metering: -11 });
+  const native = nativeRecorder();
   AudioModule.AudioRecorder.mockImplementation(() => native);
   const { recorder } = phoneAudio();
-  const started = await recorder.start({ id: 'memo', use: 'recording' }, LIMITS.recordingMinutes);
-  return { native, recorder, ...started, options: native.prepareToRecordAsync.mock.calls[0][0] };
+  const take = await recorder.start({ id: 'memo', use: 'recording' }, LIMITS.recordingMinutes);
+  return { native, recorder, take, options: native.prepareToRecordAsync.mock.calls[0][0] };
 }
 
 describe('playing', () => {
@@ -58,10 +75,15 @@ describe('playing', () => {
     );
   });
 
-  test('goes on under a locked screen, with controls there', async () => {
-    const { native } = await play();
+  test('goes on under a locked screen', async () => {
+    await play();
 
     expect(setAudioModeAsync.mock.calls[0][0]).toMatchObject({ shouldPlayInBackground: true });
+  });
+
+  test('has controls on the lock screen', async () => {
+    const { native } = await play();
+
     expect(native.setActiveForLockScreen).toHaveBeenCalledWith(
       true,
       { title: 'Memo' },
@@ -113,12 +135,17 @@ describe('recording', () => {
     expect(take.path).toBe(`${recorder.captureFolder}/recording-1${options.extension}`);
   });
 
-  test('for the longest time fits the upload limit, and is 60 paid minutes', async () => {
+  test('for the longest time fits the upload limit', async () => {
     const { native, options } = await record();
     const { forDuration } = native.record.mock.calls[0][0];
 
     expect((options.bitRate / 8) * forDuration).toBeLessThan(LIMITS.audioBytes);
-    expect(startedMinutes(forDuration)).toBe(60);
+  });
+
+  test('for the longest time is 60 paid minutes', async () => {
+    const { native } = await record();
+
+    expect(startedMinutes(native.record.mock.calls[0][0].forDuration)).toBe(60);
   });
 
   test('reports its time and level', async () => {
@@ -129,12 +156,26 @@ describe('recording', () => {
     expect(recorder.getState()).toMatchObject({ seconds: 1.5, level: 0.8 });
   });
 
+  test.each([
+    ['goes on after Resume', true, false],
+    ['stays paused after Resume while a phone call has the microphone', false, true],
+  ])('%s', async (_, isMicrophoneFree, paused) => {
+    const { native, recorder } = await record();
+    recorder.setPaused(true);
+    native.isMicrophoneFree = isMicrophoneFree;
+
+    recorder.setPaused(false);
+    jest.advanceTimersByTime(100);
+
+    expect(recorder.getState().paused).toBe(paused);
+  });
+
   test('ends with its file even if the recorder fails to stop', async () => {
-    const { native, recorder, ended } = await record();
+    const { native, recorder } = await record();
     native.stop.mockRejectedValue(new Error('The media service has died'));
 
     native.emit({ isFinished: true, hasError: true });
-    await ended;
+    await recorder.ended();
 
     expect(recorder.getState()).toBeNull();
     expect(native.release).toHaveBeenCalled();

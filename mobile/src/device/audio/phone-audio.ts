@@ -2,10 +2,9 @@ import { setAudioModeAsync, setIsAudioActiveAsync, type AudioMode } from 'expo-a
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { phoneFiles } from '../files.ts';
-import { createAudio, type Audio } from './audio.ts';
+import { CAPTURE_FOLDER } from './capture-folder.ts';
 import type { AudioDriver, AudioUse, PickedFile } from './driver.ts';
-import { CAPTURE_FOLDER, openMicrophone } from './phone-microphone.ts';
+import { openMicrophone } from './phone-microphone.ts';
 import { openSpeaker } from './phone-speaker.ts';
 
 const ALOUD: AudioMode = {
@@ -48,7 +47,7 @@ async function pickFile(): Promise<PickedFile | null> {
   return { name, uri, size, release };
 }
 
-const driver: AudioDriver = {
+export const phoneAudioDriver: AudioDriver = {
   async activate(use) {
     await setAudioModeAsync(MODES[use]);
     await setIsAudioActiveAsync(true);
@@ -62,5 +61,3 @@ const driver: AudioDriver = {
   captureFolder: CAPTURE_FOLDER,
   pickFile,
 };
-
-export const phoneAudio = (): Audio => createAudio(driver, phoneFiles);

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { AudioContext, AudioManager, AudioRecorder } from 'react-native-audio-api';
 import { phoneCallAudio } from './call-audio.ts';
 
@@ -7,10 +8,13 @@ jest.mock('react-native-audio-api', () => ({
   AudioManager: {},
 }));
 
+jest.useFakeTimers();
+
 const mocksOf = (...names) => Object.fromEntries(names.map((name) => [name, jest.fn()]));
 
 function nativeAudio(startResult = { status: 'success' }) {
   const system = {};
+  const availableOutputs = [{ id: 'loudspeaker' }, { id: 'headset' }];
   let buffers = 0;
   const queue = {
     ...mocksOf('connect', 'start', 'clearBuffers'),
@@ -28,16 +32,23 @@ function nativeAudio(startResult = { status: 'success' }) {
   });
   Object.assign(AudioManager, {
     ...mocksOf('setAudioSessionOptions', 'setAudioSessionActivity', 'observeAudioInterruptions'),
+    getDevicesInfo: async () => ({ availableOutputs }),
     addSystemEventListener(name, listener) {
       system[name] = listener;
       return mocksOf('remove');
     },
   });
 
+  async function unplugHeadset() {
+    availableOutputs.pop();
+    if (Platform.OS === 'ios') system.routeChange({ reason: 'OldDeviceUnavailable' });
+    await jest.advanceTimersByTimeAsync(1000);
+  }
+
   const events = mocksOf('onHeard', 'onPlayed', 'onInterrupted');
   const release = jest.fn();
   const open = () => phoneCallAudio({ claim: async () => release }).open(events);
-  return { open, system, queue, recorder, release, ...events };
+  return { open, unplugHeadset, system, queue, recorder, release, ...events };
 }
 
 test('with no headset a call uses the loudspeaker, even with the silent switch on', async () => {
@@ -49,7 +60,7 @@ test('with no headset a call uses the loudspeaker, even with the silent switch o
   });
 });
 
-test('sound is taken at 16 kHz in mono, and played at 24 kHz', async () => {
+test('sound is taken at 16 kHz in mono', async () => {
   const { open, recorder } = nativeAudio();
 
   await open();
@@ -58,19 +69,31 @@ test('sound is taken at 16 kHz in mono, and played at 24 kHz', async () => {
     sampleRate: 16_000,
     channelCount: 1,
   });
+});
+
+test('sound is played at 24 kHz', async () => {
+  await nativeAudio().open();
+
   expect(AudioContext).toHaveBeenCalledWith({ sampleRate: 24_000 });
 });
 
-test.each([
-  ['a phone call', 'interruption', { type: 'began' }],
-  ['an unplugged headset', 'routeChange', { reason: 'OldDeviceUnavailable' }],
-])('%s interrupts the call', async (_, name, event) => {
+test('a phone call interrupts the call', async () => {
   const { open, system, onInterrupted } = nativeAudio();
   await open();
 
-  system[name](event);
+  system.interruption({ type: 'began' });
 
   expect(onInterrupted).toHaveBeenCalled();
+});
+
+test('an unplugged headset interrupts the call', async () => {
+  const { open, unplugHeadset, onInterrupted } = nativeAudio();
+  await open();
+  await jest.advanceTimersByTimeAsync(5000);
+
+  await unplugHeadset();
+
+  expect(onInterrupted).toHaveBeenCalledTimes(1);
 });
 
 test('late word of a hushed sound is not taken for the end of the next one', async () => {

@@ -1,8 +1,27 @@
 import { CALL } from '@multitool/contract';
+import { Platform } from 'react-native';
 import { AudioContext, AudioManager, AudioRecorder } from 'react-native-audio-api';
 import type { CallLine, LineEvents } from './call-audio.ts';
 
 const FRAME = { sampleRate: CALL.microphoneHz, channelCount: 1, bufferLength: 1024 };
+const HEADSET_CHECK_MS = 250;
+
+function watchHeadset(onUnplugged: () => void): { remove: () => void } {
+  if (Platform.OS === 'ios') {
+    return AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
+      if (reason === 'OldDeviceUnavailable') onUnplugged();
+    });
+  }
+  // On Android the library sends no such event, and moves to the loudspeaker by itself.
+  let outputs = 0;
+  async function countOutputs() {
+    const { availableOutputs } = await AudioManager.getDevicesInfo();
+    if (availableOutputs.length < outputs) onUnplugged();
+    outputs = availableOutputs.length;
+  }
+  const timer = setInterval(() => void countOutputs(), HEADSET_CHECK_MS);
+  return { remove: () => clearInterval(timer) };
+}
 
 /** Takes the native session. Gives the function that lets it go. */
 function holdSession({ onInterrupted }: LineEvents): () => Promise<void> {
@@ -20,10 +39,7 @@ function holdSession({ onInterrupted }: LineEvents): () => Promise<void> {
     AudioManager.addSystemEventListener('interruption', ({ type }) => {
       if (type === 'began') onInterrupted();
     }),
-    // Only iOS tells of an unplugged headset.
-    AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
-      if (reason === 'OldDeviceUnavailable') onInterrupted();
-    }),
+    watchHeadset(onInterrupted),
   ];
 
   return () => {

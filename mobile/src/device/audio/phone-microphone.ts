@@ -6,10 +6,8 @@ import {
   type RecordingOptions,
 } from 'expo-audio';
 import { Platform } from 'react-native';
+import { CAPTURE_FOLDER } from './capture-folder.ts';
 import type { Microphone, MicrophoneEvents, MicrophoneStatus } from './driver.ts';
-
-/** Where expo-audio writes, inside the documents folder. */
-export const CAPTURE_FOLDER = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
 
 const STATUS_INTERVAL_MS = 100;
 const SILENT_DECIBELS = -55;
@@ -19,16 +17,16 @@ const SOUND = { extension: '.aac', sampleRate: 16_000, numberOfChannels: 1, bitR
 
 // No file name: iOS opens the recorder again when its media service restarts, which would empty
 // a file of the same name.
-const options = (): Partial<RecordingOptions> => ({
+const OPTIONS: Partial<RecordingOptions> = {
   ...SOUND,
   directory: 'document',
   isMeteringEnabled: true,
   ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH },
   android: { outputFormat: 'aac_adts', audioEncoder: 'aac' },
-});
+};
 
 function createRecorder() {
-  const { ios, android, ...shared } = options();
+  const { ios, android, ...shared } = OPTIONS;
   // The constructor takes one platform's options, laid flat.
   return new AudioModule.AudioRecorder({ ...shared, ...(Platform.OS === 'ios' ? ios : android) });
 }
@@ -45,7 +43,7 @@ export async function openMicrophone(
 ): Promise<Microphone> {
   const recorder = createRecorder();
   try {
-    await recorder.prepareToRecordAsync(options());
+    await recorder.prepareToRecordAsync(OPTIONS);
     // A native limit holds under a locked screen, where Android runs no JavaScript timers.
     recorder.record({ forDuration: maxSeconds });
   } catch (error) {
@@ -64,7 +62,11 @@ export async function openMicrophone(
   return {
     path: `${CAPTURE_FOLDER}${uri.slice(uri.lastIndexOf('/'))}`,
     pause: () => recorder.pause(),
-    resume: () => recorder.record(),
+    resume() {
+      recorder.record();
+      // During a phone call iOS records nothing, yet the status would show a running clock.
+      if (!recorder.isRecording) recorder.pause();
+    },
     async close() {
       clearInterval(timer);
       subscription.remove();

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Files } from '../files.ts';
 import type { AudioDriver, Speaker } from './driver.ts';
-import type { Claim } from './session.ts';
+import type { Session } from './session.ts';
 
 /** Files to play one after another. */
 export interface Track {
@@ -37,7 +37,7 @@ export const isWaiting = ({ track, part }: Playback) =>
 
 export type Player = ReturnType<typeof createPlayer>;
 
-export function createPlayer(driver: AudioDriver, files: Files, claim: Claim) {
+export function createPlayer(driver: AudioDriver, files: Files, session: Session) {
   const { getState, setState, subscribe } = createStore(() => SILENCE);
   let output: { speaker: Speaker; release: () => void } | null = null;
 
@@ -81,13 +81,23 @@ export function createPlayer(driver: AudioDriver, files: Files, claim: Claim) {
     });
   }
 
-  async function start(track: Track, position: number): Promise<boolean> {
-    const release = await claim('playback', () => stop(track.id));
-    if (!release) return false;
-    output = { speaker: openSpeaker(track), release };
+  async function start(track: Track, position: number) {
+    if (session.isBusy()) return;
+    const claiming = session.claim('playback', () => stop(track.id));
+    // The phone's audio takes a moment to wake, in which the track can be paused, moved or stopped.
     setState({ ...SILENCE, track, position, playing: true });
-    startPart();
-    return true;
+    try {
+      const release = await claiming;
+      if (release && isOn(track.id)) {
+        output = { speaker: openSpeaker(track), release };
+        startPart();
+      } else {
+        release?.();
+      }
+    } catch (error) {
+      stop(track.id);
+      throw error;
+    }
   }
 
   function seek(position: number) {
@@ -101,13 +111,12 @@ export function createPlayer(driver: AudioDriver, files: Files, claim: Claim) {
     stop,
     seek,
 
-    /** Starts a track, or goes on with it. False if the microphone is in use. */
-    async play(track: Track, fromSeconds?: number): Promise<boolean> {
+    /** Starts a track, or goes on with it. Nothing plays while the microphone is in use. */
+    async play(track: Track, fromSeconds?: number): Promise<void> {
       if (!isOn(track.id)) return start(track, fromSeconds ?? 0);
       if (fromSeconds !== undefined) seek(fromSeconds);
       setState({ playing: true });
       if (!isWaiting(getState())) output?.speaker.play();
-      return true;
     },
 
     pause(id: string) {

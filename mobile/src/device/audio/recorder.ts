@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { AudioDriver, Microphone, MicrophoneStatus, MicrophoneUse } from './driver.ts';
-import type { Claim } from './session.ts';
+import type { Session } from './session.ts';
 
 // Stopping takes a moment, which must not spill into another paid minute.
 const STOPPING_SECONDS = 0.5;
@@ -14,30 +14,24 @@ export interface Take {
 
 export type Recorder = ReturnType<typeof createRecorder>;
 
-export function createRecorder(driver: AudioDriver, claim: Claim) {
+export function createRecorder(driver: AudioDriver, session: Session) {
   const store = createStore<(Take & MicrophoneStatus) | null>(() => null);
-  let input: { microphone: Microphone; end: () => void } | null = null;
+  let input: { microphone: Microphone; release: () => void } | null = null;
+  let announceEnd: ((seconds: number | null) => void) | undefined;
 
   function onStatus(status: Partial<MicrophoneStatus>) {
     if (input) store.setState(status);
   }
 
-  async function follow(take: Take, microphone: Microphone) {
-    const ended = new Promise<void>((end) => (input = { microphone, end }));
-    store.setState({ ...take, paused: false, seconds: 0, level: 0 }, true);
-    await ended;
-    const seconds = store.getState()?.seconds ?? null;
-    store.setState(null, true);
-    return seconds;
-  }
-
   async function stop() {
     if (!input) return;
-    const { microphone, end } = input;
+    const { microphone, release } = input;
     input = null;
     // The file holds what was said, however the microphone closes.
     await Promise.allSettled([microphone.close()]);
-    end();
+    release();
+    announceEnd?.(store.getState()?.seconds ?? null);
+    store.setState(null, true);
   }
 
   return {
@@ -46,21 +40,26 @@ export function createRecorder(driver: AudioDriver, claim: Claim) {
     captureFolder: driver.captureFolder,
     stop,
 
-    /** Null if the microphone is in use. `ended` gives the take's length, whatever ends it. */
-    async start({ id, use }: Omit<Take, 'path'>, maxMinutes: number) {
+    /** Null if the microphone is in use. */
+    async start({ id, use }: Omit<Take, 'path'>, maxMinutes: number): Promise<Take | null> {
       const onEnded = () => void stop();
-      const release = await claim(use, onEnded);
+      const release = await session.claim(use, onEnded);
       if (!release) return null;
       try {
         const maxSeconds = maxMinutes * 60 - STOPPING_SECONDS;
         const microphone = await driver.openMicrophone(maxSeconds, { onStatus, onEnded });
-        const take: Take = { id, use, path: microphone.path };
-        return { take, ended: follow(take, microphone).finally(release) };
+        const take = { id, use, path: microphone.path };
+        input = { microphone, release };
+        store.setState({ ...take, paused: false, seconds: 0, level: 0 }, true);
+        return take;
       } catch (error) {
         release();
         throw error;
       }
     },
+
+    /** Gives the take's length when it ends, to the latest caller only, so that it is saved once. */
+    ended: () => new Promise<number | null>((resolve) => (announceEnd = resolve)),
 
     setPaused(paused: boolean) {
       if (paused) input?.microphone.pause();

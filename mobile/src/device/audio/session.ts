@@ -1,21 +1,26 @@
 import { Mutex } from 'async-mutex';
 import type { AudioDriver, AudioUse } from './driver.ts';
 
-/**
- * Takes the phone's audio from whatever has it, and gives the function that hands it back.
- * It gives null while the microphone is in use, so that nothing can cut off a recording or a call.
- */
-export type Claim<Use = AudioUse> = (use: Use, onLost: () => void) => Promise<(() => void) | null>;
+export interface Session {
+  /** A recording or a call has the microphone, and nothing may cut it off. */
+  isBusy: () => boolean;
+  /**
+   * Takes the phone's audio from whatever has it, and gives the function that hands it back.
+   * Null if it is busy, or if something else has claimed it meanwhile.
+   */
+  claim: (use: AudioUse, onLost: () => void) => Promise<(() => void) | null>;
+}
 
 const GIVES_WAY: AudioUse[] = ['playback', 'video'];
 
-export function createSession(driver: AudioDriver): Claim {
+export function createSession(driver: AudioDriver): Session {
   const changes = new Mutex();
   let holder: { use: AudioUse; onLost: () => void } | null = null;
+  const isBusy = () => holder !== null && !GIVES_WAY.includes(holder.use);
 
-  return async (use, onLost) => {
+  async function claim(use: AudioUse, onLost: () => void) {
+    if (isBusy()) return null;
     const previous = holder;
-    if (previous && !GIVES_WAY.includes(previous.use)) return null;
     const mine = { use, onLost };
     holder = mine;
     previous?.onLost();
@@ -33,5 +38,7 @@ export function createSession(driver: AudioDriver): Claim {
       throw error;
     }
     return holder === mine ? release : null;
-  };
+  }
+
+  return { isBusy, claim };
 }

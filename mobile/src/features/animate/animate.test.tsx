@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { goBack, tap } from '../../../test/app.tsx';
-import { balanceOf, deliver, inTool } from '../../../test/picturing.ts';
+import { goBack, inTool, tap } from '../../../test/app.tsx';
+import { balanceOf, deliver } from '../../../test/picturing.ts';
 
 async function animating() {
   const app = await inTool('/animate');
@@ -28,20 +28,28 @@ test('a photo can be animated without a prompt', async () => {
   expect(input).toEqual({ uploadId: app.backend.uploads[0].id, prompt: '' });
 });
 
-test('a video that ends while the app is killed is waiting at the next launch, paid once', async () => {
+async function endedWhileKilled() {
   const app = await animating();
   const job = await app.nextJob();
   await app.kill();
   job.succeed(job.file('out.mp4'));
-
   await app.open();
   await tap('Animate: Ready');
+}
+
+test('a video that ends while the app is killed is waiting at the next launch', async () => {
+  await endedWhileKilled();
 
   expect((await videoPlayer()).uri).toMatch(/^file:\/\/\/documents\/items\/.*out\.mp4$/);
-  await balanceOf(470);
 });
 
-test('Cancel gives the credits back and keeps the photo', async () => {
+test('a video that ends while the app is killed is paid for once', async () => {
+  await endedWhileKilled();
+
+  expect(await balanceOf(470)).toBeOnTheScreen();
+});
+
+test('the photo is still in place after a cancel', async () => {
   await (await animating()).nextJob();
 
   await tap('Cancel');

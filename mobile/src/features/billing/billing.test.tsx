@@ -1,6 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { delay } from 'msw';
 import { newUser, subscriber, tap } from '../../../test/app.tsx';
 import { inChat, send } from '../../../test/chatting.ts';
+
+const SLOW_NETWORK_MS = 1000;
 
 async function atPaywall() {
   const app = await newUser();
@@ -109,7 +112,7 @@ describe('the paywall', () => {
 describe('too few credits', () => {
   test('buying a pack lets the question go out', async () => {
     const app = await inChat({ credits: 0 });
-    storeSells(app, () => (app.backend.balance.packRemaining = 100));
+    storeSells(app, () => app.backend.addPack(100));
     await send('Hello');
 
     await tap('Buy 100 credits for $2.99');
@@ -131,10 +134,11 @@ describe('too few credits', () => {
     const app = await inChat();
     await screen.findByLabelText('Balance: 500 credits');
     app.backend.balance.allowanceRemaining = 0;
+    app.backend.override('get', '/v1/account', () => delay(SLOW_NETWORK_MS));
 
     await send('Hello');
 
-    expect(await screen.findByRole('button', { name: /^Buy 100 credits/ })).toBeOnTheScreen();
+    expect(await screen.findByText(/and your balance is 0/)).toBeOnTheScreen();
   });
 
   test('a renewal that the phone has not heard of is not mistaken for too few', async () => {
@@ -166,6 +170,19 @@ describe('Credits', () => {
     await app.open('/credits');
 
     expect(await screen.findByText(/^Plan ends Feb \d, 2027$/)).toBeOnTheScreen();
+  });
+
+  test('a pack stops being pending even if another phone has spent it already', async () => {
+    const app = await subscriber();
+    await app.open('/credits');
+    await tap('Buy 100 credits for $2.99');
+    await screen.findByRole('button', { name: 'Check again', disabled: false });
+    app.backend.addPack(100);
+    app.backend.balance.packRemaining = 0;
+
+    await tap('Check again');
+
+    await waitFor(() => expect(screen.queryByText('Your purchase is pending')).toBeNull());
   });
 
   test('the ledger can be read offline', async () => {

@@ -1,10 +1,10 @@
 import { COSTS, MUSIC_SECONDS, ResearchDepth, type Tool } from '@multitool/contract';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/format.ts';
 import { RowGroup } from '../../ui/card.tsx';
 import { Row } from '../../ui/row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TOOL_LOOK } from '../../ui/tool-look.ts';
-import { useFormat } from '../../i18n/format.ts';
 
 function Cost({ tool, unit, credits }: { tool: Tool; unit?: string; credits: number }) {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
-import { totalCredits } from '@multitool/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../account/use-account.ts';
+import { useAccount, useBalance } from '../../account/use-account.ts';
 import { usePurchase } from '../../account/use-purchases.ts';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -15,7 +14,7 @@ export function NotEnoughCreditsSheet() {
   const needed = Number(useLocalSearchParams<{ needed: string }>().needed);
   const account = useAccount();
   const purchase = usePurchase();
-  const balance = account ? totalCredits(account.balance) : 0;
+  const balance = useBalance();
   useLeaveWhen(balance >= needed);
 
   return (

@@ -7,7 +7,7 @@ import { useDraftUpdate } from '../../storage/drafts.ts';
 import { chatDraft } from './chat-draft.ts';
 import { Composer } from './composer.tsx';
 import { Thread } from './thread.tsx';
-import { useAsk } from './use-ask.ts';
+import { useAsk, type Mode } from './use-ask.ts';
 import { useConversation } from './use-conversation.ts';
 import { Welcome } from './welcome.tsx';
 
@@ -25,8 +25,9 @@ export function ChatScreen() {
   const latest = conversation?.thread.at(-1);
   const draft = chatDraft(latest && id);
   const updateDraft = useDraftUpdate(draft);
-  const [studyChoice, setStudyChoice] = useState<boolean>();
-  const mode = (studyChoice ?? (latest?.tool ?? params.mode) === 'study') ? 'study' : 'chat';
+  const [chosenMode, chooseMode] = useState<Mode>();
+  const modeSoFar = (latest?.tool ?? params.mode) === 'study' ? 'study' : 'chat';
+  const mode = chosenMode ?? modeSoFar;
 
   if (!conversation) return <ToolScreen title="" />;
   return (
@@ -38,7 +39,7 @@ export function ChatScreen() {
           kept={draft}
           ask={ask}
           mode={mode}
-          onStudyChange={setStudyChoice}
+          onModeChange={chooseMode}
           begin={params.begin}
         />
       }

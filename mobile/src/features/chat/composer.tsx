@@ -17,7 +17,7 @@ import { Text } from '../../ui/text.tsx';
 import { space, TOUCH_TARGET } from '../../ui/theme.ts';
 import type { ChatDraft } from './chat-draft.ts';
 import { SendButton, StopButton } from './send-button.tsx';
-import type { Ask } from './use-ask.ts';
+import type { Ask, Mode } from './use-ask.ts';
 import { useComposition } from './use-composition.ts';
 import type { Conversation } from './use-conversation.ts';
 
@@ -28,12 +28,12 @@ interface ComposerProps {
   conversation: Conversation;
   kept: Kept<ChatDraft>;
   ask: Ask;
-  mode: 'chat' | 'study';
-  onStudyChange: (study: boolean) => void;
+  mode: Mode;
+  onModeChange: (mode: Mode) => void;
   begin: 'typing' | 'dictating' | undefined;
 }
 
-export function Composer({ conversation, kept, ask, mode, onStudyChange, begin }: ComposerProps) {
+export function Composer({ conversation, kept, ask, mode, onModeChange, begin }: ComposerProps) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const storage = useStorage();
@@ -85,7 +85,7 @@ export function Composer({ conversation, kept, ask, mode, onStudyChange, begin }
           icon={GraduationCap}
           iconOnly={width / fontScale < NARROWEST_FULL_TOOLBAR}
           label={t('tools.study')}
-          onPress={() => onStudyChange(mode !== 'study')}
+          onPress={() => onModeChange(mode === 'study' ? 'chat' : 'study')}
         />
         <View style={styles.send}>
           {conversation.running ? (

@@ -30,6 +30,8 @@ export interface TurnViewProps {
 export function TurnView({ conversation, turn, ask, onEdit }: TurnViewProps) {
   const { t } = useTranslation();
   const { result } = turn;
+  const answer = result?.output ?? '';
+  const isLatest = turn.id === conversation.thread.at(-1)?.id;
   const busy = conversation.running !== null;
   const askAgain = {
     credits: COSTS[turn.tool],
@@ -44,7 +46,7 @@ export function TurnView({ conversation, turn, ask, onEdit }: TurnViewProps) {
       )}
       <QuestionBubble question={turn.input} onEdit={busy ? undefined : () => onEdit(turn)} />
       {!result && <GrowingAnswer turn={turn} />}
-      {result?.output ? <Markdown text={result.output} /> : null}
+      {answer !== '' && <Markdown text={answer} />}
       {result && (
         <JobOutcome result={result}>
           {result.failure?.code === 'unreadable' ? (
@@ -54,19 +56,17 @@ export function TurnView({ conversation, turn, ask, onEdit }: TurnViewProps) {
           )}
         </JobOutcome>
       )}
-      {result?.output ? (
+      {result && answer !== '' && (
         <ActionBar>
-          <CopyButton text={result.output} />
-          <ReadAloudButton itemId={turn.itemId} text={result.output} />
+          <CopyButton text={answer} />
+          <ReadAloudButton itemId={turn.itemId} text={answer} />
           <SpendIconButton {...askAgain} icon={RefreshCw} label={t('chat.regenerate')} />
           <ReportButton job={turn} />
           <Charge result={result} />
         </ActionBar>
-      ) : null}
+      )}
       {!busy && <Versions conversation={conversation} turn={turn} />}
-      {result?.output && turn.id === conversation.thread.at(-1)?.id ? (
-        <MakeFrom text={result.output} />
-      ) : null}
+      {answer !== '' && isLatest && <MakeFrom text={answer} />}
     </View>
   );
 }

@@ -3,6 +3,8 @@ import type { Question } from '../../jobs/tools/chat.ts';
 import { useStartJob } from '../../jobs/use-start-job.ts';
 import { conversationRoute } from '../../results/routes.ts';
 
+export type Mode = 'chat' | 'study';
+
 /** True if the question went out. */
 export type Ask = (tool: ChatTool, question: Question) => Promise<boolean>;
 

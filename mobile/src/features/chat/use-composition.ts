@@ -1,3 +1,4 @@
+import { readyForMore } from '../../jobs/tools/transcript.ts';
 import { useAttachment } from '../../results/pictures/attachment.tsx';
 import { useDictation } from '../../results/speech/use-dictation.ts';
 import { useDraft } from '../../storage/drafts.ts';
@@ -32,7 +33,7 @@ export function useComposition(
       onChange: (photo) => change({ attachmentPath: photo?.path ?? null }),
     }),
     dictation: useDictation({
-      onText: (words) => change({ text: text ? `${text.trimEnd()} ${words}` : words }),
+      onText: (words) => change({ text: readyForMore(text) + words }),
       autoStart: dictateAtOnce,
     }),
   };

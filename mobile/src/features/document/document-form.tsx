@@ -19,6 +19,7 @@ import { useDraft } from '../../storage/drafts.ts';
 import { ScrollColumn } from '../../ui/screen.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
 import { isSendable } from '../../ui/text-field.tsx';
+import { askedLength } from './document-length.ts';
 
 const LENGTHS = [
   DOCUMENT_WORDS.min,
@@ -41,8 +42,9 @@ interface DocumentFormProps {
 }
 
 export function DocumentForm({ failed, onWrite }: DocumentFormProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const [{ notes, type, words }, update] = useDraft(DOCUMENT_DRAFT);
+  const length = askedLength({ notes, words }, i18n.language);
   // There is one example of each type, in the same order.
   const pick = (example: string, index: number) =>
     update({ notes: example, typed: false, type: DocumentType.options[index] ?? type });
@@ -72,7 +74,7 @@ export function DocumentForm({ failed, onWrite }: DocumentFormProps) {
         <Stepper
           options={LENGTHS}
           value={words}
-          valueLabel={t('document.words', { count: words })}
+          valueLabel={t(`document.${length.unit}`, { count: length.count })}
           lessLabel={t('document.shorter')}
           moreLabel={t('document.longer')}
           onChange={(chosen) => update({ words: chosen })}

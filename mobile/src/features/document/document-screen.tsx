@@ -1,5 +1,4 @@
 import { COSTS, type DocumentInput } from '@multitool/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useStartJob } from '../../jobs/use-start-job.ts';
 import { useItemId, useSavedItem } from '../../results/item-screen.tsx';
@@ -7,6 +6,7 @@ import { toolRoute } from '../../results/routes.ts';
 import { ToolScreen } from '../../results/tool-screen.tsx';
 import { useCurrentJob } from '../../results/writing/use-current-job.ts';
 import { Screen } from '../../ui/screen.tsx';
+import { useReplaceScreen } from '../../ui/use-replace-screen.ts';
 import { DocumentForm } from './document-form.tsx';
 import { DocumentView } from './document-view.tsx';
 
@@ -33,10 +33,11 @@ export function SavedDocumentScreen() {
   const { t } = useTranslation();
   const job = useSavedItem<'document'>(useItemId())?.job;
   const write = useWrite();
+  const replaceScreen = useReplaceScreen();
   if (!job) return <Screen title={t('tools.document')} />;
 
   async function retry(input: DocumentInput) {
-    if (await write(input)) router.replace(toolRoute('document'));
+    if (await write(input)) replaceScreen(toolRoute('document'));
   }
 
   return <DocumentView job={job} onRetry={() => retry(job.input)} />;

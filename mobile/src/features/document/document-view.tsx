@@ -1,4 +1,4 @@
-import { COSTS, wordCount } from '@multitool/contract';
+import { COSTS } from '@multitool/contract';
 import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -24,6 +24,7 @@ import { useEditing } from '../../results/writing/use-editing.ts';
 import { JumpToLatest, useFollowEnd } from '../../ui/follow-end.tsx';
 import { ScrollColumn } from '../../ui/screen.tsx';
 import type { Action } from '../../ui/touchable.tsx';
+import { askedLength, writtenLength } from './document-length.ts';
 import { SectionsEditor } from './sections-editor.tsx';
 
 interface DocumentViewProps {
@@ -34,7 +35,7 @@ interface DocumentViewProps {
 
 /** One page from the first word to the last edit, so that the reader never loses their place. */
 export function DocumentView({ job, onRetry, onStartNew }: DocumentViewProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { result } = job;
   const item = useSavedItem<'document', DocumentSection[]>(job.itemId)?.item;
   const { content, editing, change, toggle } = useEditing(item, saveDocument);
@@ -43,9 +44,10 @@ export function DocumentView({ job, onRetry, onStartNew }: DocumentViewProps) {
   const page = useRef<ComponentRef<typeof ScrollView>>(null);
   const { following, jumpToEnd, scrollProps } = useFollowEnd(page, job.id);
 
+  const length = result ? writtenLength(text) : askedLength(job.input, i18n.language);
   const facts = [
     t(`document.types.${job.input.type}`),
-    t('document.words', { count: result ? wordCount(text) : job.input.words }),
+    t(`document.${length.unit}`, { count: length.count }),
     ...(result && result.status !== 'succeeded' ? [t('document.incomplete')] : []),
   ];
   const footer = result ? (

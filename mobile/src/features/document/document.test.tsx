@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { subscriber, tap, type } from '../../../test/app.tsx';
+import { inTool, tap, type } from '../../../test/app.tsx';
 import { reopenOffline, sharedMarkdown, titlesFoundBy } from '../../../test/writing.ts';
 
 const TWO_SECTIONS = '# Tides\n\n## Causes\n\nThe Moon pulls.\n\n## Effects\n\nHarbours fill.';
 
 async function withNotes() {
-  const app = await subscriber();
-  await app.open('/document');
+  const app = await inTool('/document');
   await type('Topic or notes', 'Why tides differ');
   return app;
 }
@@ -55,11 +54,16 @@ describe('writing', () => {
     expect(await screen.findByText(/The Moon/)).toBeOnTheScreen();
   });
 
-  test('a failure after two sections keeps them, marked incomplete and refunded', async () => {
+  test('a failure after two sections keeps them', async () => {
+    await failedAfterTwoSections();
+
+    expect(screen.getByText(/Harbours fill/)).toBeOnTheScreen();
+  });
+
+  test('a failure after two sections is marked incomplete, with its refund', async () => {
     await failedAfterTwoSections();
 
     expect(screen.getByText('Incomplete · 6 credits refunded')).toBeOnTheScreen();
-    expect(screen.getByText(/Harbours fill/)).toBeOnTheScreen();
   });
 
   test('a retry leaves the incomplete document in History', async () => {
@@ -82,7 +86,7 @@ describe('writing', () => {
 });
 
 describe('editing', () => {
-  test('what was typed survives a kill, and is what gets exported', async () => {
+  test('an export after a kill has what was typed', async () => {
     const app = await editing();
     await type('Text of section 2', 'The Sun pulls too.');
 
@@ -115,7 +119,7 @@ describe('editing', () => {
     expect(await titlesFoundBy(app, '')).toEqual(['Broken heating']);
   });
 
-  test('text that could not be saved says so, and stays in its field', async () => {
+  test('text that could not be saved stays in its field', async () => {
     const { device } = await editing();
     device.reportError.mockImplementation();
     await device.sqlite.execAsync(
@@ -125,7 +129,7 @@ describe('editing', () => {
     await type('Text of section 2', 'The Sun pulls too.');
     await tap('Done');
 
-    expect(await screen.findByText(/That didn't work/)).toBeOnTheScreen();
+    await screen.findByText(/That didn't work/);
     expect(screen.getByDisplayValue('The Sun pulls too.')).toBeOnTheScreen();
   });
 });

@@ -6,9 +6,9 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Photo } from '../../jobs/tools/pictures.ts';
-import { adjustable } from '../../results/pictures/adjustable.ts';
 import { OVERLAY, OverlayLabel } from '../../results/pictures/overlay.tsx';
 import { Picture } from '../../results/pictures/picture.tsx';
+import { adjustable } from '../../ui/adjustable.ts';
 import { useDirection } from '../../ui/direction.ts';
 import { radius, space, TOUCH_TARGET } from '../../ui/theme.ts';
 

@@ -1,6 +1,5 @@
 import { cleanText, COSTS } from '@multitool/contract';
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { SpendButton } from '../../account/spend-button.tsx';
 import { PhotoField } from '../../results/pictures/photo-field.tsx';
@@ -12,6 +11,7 @@ import { ToolScreen } from '../../results/tool-screen.tsx';
 import { discardDraft } from '../../storage/drafts.ts';
 import { useStorage } from '../../storage/storage.ts';
 import { ScrollColumn } from '../../ui/screen.tsx';
+import { useReplaceScreen } from '../../ui/use-replace-screen.ts';
 import { useStartEdit } from './use-edits.ts';
 
 /** Takes a photo and its first change. The edits then go on in the photo's own screen. */
@@ -20,11 +20,12 @@ export function EditScreen() {
   const storage = useStorage();
   const { kept, photo, picker, prompt, setPrompt } = usePhotoDraft('edit');
   const startEdit = useStartEdit();
+  const replaceScreen = useReplaceScreen();
 
   async function start() {
     const id = randomUUID();
     if (!photo || !(await startEdit(id, { photo, prompt: cleanText(prompt) }))) return;
-    router.replace(itemRoute({ id, tool: 'edit' }));
+    replaceScreen(itemRoute({ id, tool: 'edit' }));
     await discardDraft(storage, kept);
   }
 

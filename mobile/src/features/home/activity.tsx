@@ -5,6 +5,7 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { markEndedJobsSeen, unseenJobs } from '../../jobs/job-rows.ts';
 import type { LocalJob } from '../../jobs/local-job.ts';
 import { Elapsed, useStageLabel } from '../../results/job-progress.tsx';
+import { jobRoute } from '../../results/routes.ts';
 import { useStorage } from '../../storage/storage.ts';
 import { useLocalQuery } from '../../storage/use-local-query.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
@@ -43,7 +44,7 @@ function ActivityRow({ job, screen }: { job: LocalJob; screen: string }) {
 
   return (
     <View style={[styles.row, { backgroundColor: colors.card, borderColor: colors.line }]}>
-      <Touchable onPress={() => router.push(screen)} style={styles.link}>
+      <Touchable onPress={() => router.push(jobRoute(job, screen))} style={styles.link}>
         <Icon glyph={icon} color={hue} size={20} />
         <Text variant="label" style={styles.words}>
           {job.result ? ending : t('job.running', { name, stage })}
@@ -55,7 +56,7 @@ function ActivityRow({ job, screen }: { job: LocalJob; screen: string }) {
         <IconButton
           icon={X}
           label={t('common.close')}
-          onPress={() => storage.write((sql) => markEndedJobsSeen(sql, screen))}
+          onPress={() => storage.write((sql) => markEndedJobsSeen(sql, job.itemId))}
         />
       )}
     </View>

@@ -1,12 +1,20 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { goBack, goTo, newUser, tap, type } from '../../../test/app.tsx';
-import { balanceOf, deliver, inTool, pictureShown, startImage } from '../../../test/picturing.ts';
+import { goBack, goTo, inTool, newUser, tap, type } from '../../../test/app.tsx';
+import { balanceOf, deliver, pictureShown, startImage } from '../../../test/picturing.ts';
+import { sharedFile } from '../../../test/writing.ts';
 
 async function withKite() {
   const app = await inTool('/image');
   await startImage('A red kite');
   await deliver(app, 'a kite');
   return app;
+}
+
+async function afterServerError() {
+  const app = await inTool('/image');
+  await startImage();
+  (await app.nextJob()).fail();
+  await screen.findByText('4 credits refunded');
 }
 
 describe('generating', () => {
@@ -19,15 +27,21 @@ describe('generating', () => {
     expect(await screen.findByText('Thirteen AI tools, one plan')).toBeOnTheScreen();
   });
 
-  test('an image takes the balance from 500 to 496, and the ledger lists the spend', async () => {
+  test('an image takes the balance from 500 to 496', async () => {
     await withKite();
 
-    await fireEvent.press(await balanceOf(496));
+    expect(await balanceOf(496)).toBeOnTheScreen();
+  });
+
+  test("the ledger lists an image's spend", async () => {
+    await withKite();
+
+    await tap(/^Balance/);
 
     expect(await screen.findByText('−4')).toBeOnTheScreen();
   });
 
-  test('with a balance of 3, "Not enough credits" appears and no job is created', async () => {
+  test('with a balance of 3, "Not enough credits" takes the place of a job', async () => {
     const app = await inTool('/image', { credits: 3 });
 
     await startImage();
@@ -37,15 +51,18 @@ describe('generating', () => {
     expect(app.backend.jobs).toEqual([]);
   });
 
-  test('after a server error the 4 credits are back, and the ledger lists both entries', async () => {
-    const app = await inTool('/image');
-    await startImage();
+  test('after a server error the 4 credits are back', async () => {
+    await afterServerError();
 
-    (await app.nextJob()).fail();
+    expect(await balanceOf(500)).toBeOnTheScreen();
+  });
 
-    await screen.findByText('4 credits refunded');
-    await fireEvent.press(await balanceOf(500));
-    expect(await screen.findAllByText(/^[−+]4$/)).toHaveLength(2);
+  test('after a server error the ledger lists both entries', async () => {
+    await afterServerError();
+
+    await tap(/^Balance/);
+
+    await waitFor(() => expect(screen.getAllByText(/^[−+]4$/)).toHaveLength(2));
   });
 
   test('Retry sends the same prompt and aspect ratio', async () => {
@@ -120,8 +137,7 @@ describe('a picture', () => {
 
     await tap('Share');
 
-    await waitFor(() => expect(app.device.dialogs.share).toHaveBeenCalled());
-    expect(app.device.dialogs.share.mock.lastCall[0]).toMatch(/\/A red kite \w{6}\.jpg$/);
+    expect((await sharedFile(app)).name).toMatch(/^A red kite \w{6}\.jpg$/);
   });
 
   test('still opens after the documents folder has moved', async () => {

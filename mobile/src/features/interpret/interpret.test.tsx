@@ -1,11 +1,18 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { tap, type } from '../../../test/app.tsx';
+import { goTo, tap, type } from '../../../test/app.tsx';
 import { atCallScreen, exchange, inCall, START } from '../../../test/calling.ts';
 import { UNSETTLED_CALLS } from '../../live/settle.ts';
+import { getItem } from '../../storage/items.ts';
 
 const GREETING = { heard: 'Good morning', reply: 'Buenos días', language: 'en', samples: [32767] };
+const UPSIDE_DOWN = { transform: [{ rotate: '180deg' }] };
 
 const half = (language) => screen.getByRole('heading', { name: language }).parent.parent;
+
+async function recordInHistory(app) {
+  await waitFor(() => expect(app.call.received).toBe(true));
+  return (await app.query((sql) => getItem(sql, app.call.id)))?.content;
+}
 
 async function afterALine(wallet) {
   const app = await inCall('interpret', wallet);
@@ -51,14 +58,18 @@ describe('the split screen', () => {
     expect(lines('Español')).toEqual(['Buenos días', 'Good morning']);
   });
 
-  test('the far half faces the other person, until it is turned back', async () => {
-    const upsideDown = { transform: [{ rotate: '180deg' }] };
+  test('the far half faces the other person', async () => {
     await inCall('interpret');
-    expect(half('Español')).toHaveStyle(upsideDown);
+
+    expect(half('Español')).toHaveStyle(UPSIDE_DOWN);
+  });
+
+  test('the far half can be turned back', async () => {
+    await inCall('interpret');
 
     await tap('Face the other person', 'switch');
 
-    expect(half('Español')).not.toHaveStyle(upsideDown);
+    expect(half('Español')).not.toHaveStyle(UPSIDE_DOWN);
   });
 
   test('a line is replayed from the phone', async () => {
@@ -102,7 +113,7 @@ describe('credits', () => {
 });
 
 describe('a lost connection', () => {
-  test('is made again, and brings the line that was missed', async () => {
+  test('brings the line that was missed when it is made again', async () => {
     const { call } = await afterALine();
 
     call.unsentTurn('Gracias', 'Thank you', 'es');
@@ -121,7 +132,7 @@ describe('a lost connection', () => {
     expect(await within(half('English')).findByText(/Please say it again/)).toBeOnTheScreen();
   });
 
-  test('a call that is stopped offline sends its receipt on reconnecting', async () => {
+  test('holds back the receipt of a stopped call only until the phone is online', async () => {
     const app = await afterALine();
     await app.setOnline(false);
     await screen.findByText('The connection dropped');
@@ -143,25 +154,65 @@ describe('in History', () => {
     return app;
   }
 
-  test('a call is found by its words, and a line is replayed offline', async () => {
+  test('a call is found by its words', async () => {
+    await (await closedAfterACall()).open('/history');
+
+    await type('Search history', 'nothing like it');
+    await waitFor(() => expect(screen.queryByText('Good morning')).toBeNull());
+    await type('Search history', 'dias');
+
+    expect(await screen.findByText('Good morning')).toBeOnTheScreen();
+  });
+
+  test('a line is replayed offline', async () => {
     const app = await closedAfterACall();
     await app.setOnline(false);
-    await app.open('/history');
+    await app.open(`/interpret/${app.call.id}`);
 
-    await type('Search history', 'dias');
-    await tap(/Good morning/);
     await tap('Replay for free');
 
     await waitFor(() => expect(app.device.audio.speaker.path).toBe(app.device.files.paths()[0]));
   });
 
+  test('a call whose only line the phone missed is there too', async () => {
+    const app = await inCall('interpret');
+    app.call.unsentTurn('Gracias', 'Thank you', 'es');
+
+    await tap('Stop');
+
+    expect(await recordInHistory(app)).toMatchObject({ turns: [{ reply: 'Thank you' }] });
+  });
+
+  test('a translation that the model has withdrawn cannot be replayed', async () => {
+    const app = await inCall('interpret');
+    const turn = app.call.hear('Something vile', 'en');
+    turn.reply('Algo');
+
+    turn.refuse();
+
+    expect((await recordInHistory(app)).replayable).toEqual([]);
+  });
+
   test('a call left open by an earlier launch gets its final cost', async () => {
     const app = await closedAfterACall();
-    await app.keep(UNSETTLED_CALLS, [{ id: app.call.id, overdue: false }]);
+    await app.keep(UNSETTLED_CALLS, [{ id: app.call.id, overdue: false, blank: null }]);
     app.call.costCredits = 2;
 
     await app.open(`/interpret/${app.call.id}`);
 
     expect(await screen.findByText(/ · 2 credits$/)).toBeOnTheScreen();
+  });
+
+  test('a call that is deleted before it is settled stays deleted', async () => {
+    const app = await afterALine();
+    await app.setOnline(false);
+    await tap('Stop');
+    await goTo(`/interpret/${app.call.id}`);
+    await tap('Delete');
+    await screen.findByRole('button', { name: /^Start again/ });
+
+    await app.setOnline(true);
+
+    expect(await recordInHistory(app)).toBeUndefined();
   });
 });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { goBack, goTo, tap, type } from '../../../test/app.tsx';
-import { deliver, inTool } from '../../../test/picturing.ts';
+import { inTool, tap, type } from '../../../test/app.tsx';
+import { deliver } from '../../../test/picturing.ts';
+import { reopenOffline } from '../../../test/writing.ts';
 
 async function withWaltz() {
   const app = await inTool('/music');
@@ -20,17 +21,21 @@ test('30 seconds are priced at 15 credits before the tap', async () => {
   expect((await app.nextJob()).input.seconds).toBe(30);
 });
 
-test('music plays from History offline, with its prompt on the lock screen', async () => {
+test('music plays from History offline', async () => {
   const app = await withWaltz();
-  await app.setOnline(false);
-  await goBack();
-  await goTo('/history');
-  await tap(/A slow waltz/);
+  await reopenOffline(app, /A slow waltz/);
 
   await tap('Play');
 
-  const { speaker } = app.device.audio;
-  await waitFor(() => expect(speaker).toMatchObject({ playing: true, title: 'A slow waltz' }));
+  await waitFor(() => expect(app.device.audio.speaker.playing).toBe(true));
+});
+
+test('music has its prompt as its title on the lock screen', async () => {
+  const { device } = await withWaltz();
+
+  await tap('Play');
+
+  await waitFor(() => expect(device.audio.speaker.title).toBe('A slow waltz'));
 });
 
 test('music is saved to a folder, not to the gallery', async () => {

@@ -3,10 +3,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useJobTracker } from '../../jobs/tracker.ts';
+import { useReportStatus } from '../../results/report-button.tsx';
 import { discardDraft, draft, useDraft } from '../../storage/drafts.ts';
-import { reportStatusOf } from '../../storage/reports.ts';
 import { useStorage } from '../../storage/storage.ts';
-import { useLocalQuery } from '../../storage/use-local-query.ts';
 import { Button } from '../../ui/button.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -23,7 +22,7 @@ export function ReportSheet() {
   const storage = useStorage();
   const tracker = useJobTracker();
   const { jobId, itemId } = useLocalSearchParams<{ jobId: string; itemId: string }>();
-  const status = useLocalQuery(['report', jobId], (sql) => reportStatusOf(sql, jobId));
+  const status = useReportStatus(jobId);
   const kept = draft(`${itemId}/report-${jobId}`, BLANK);
   const [{ reason, comment }, update] = useDraft(kept);
 

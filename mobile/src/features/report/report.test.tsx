@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
 import { goTo, tap, type } from '../../../test/app.tsx';
 import { exchange, inChat } from '../../../test/chatting.ts';
+import { refusal } from '../../../test/mock-jobs.ts';
 
 async function reporting({ online }) {
   const app = await inChat();
@@ -25,6 +27,17 @@ test('a result reported offline shows "Reported", and the report is sent on reco
   await waitFor(async () => expect(await statuses(app)).toEqual([{ status: 'sent' }]));
 });
 
+test('a report is sent also when the network is back a moment after the phone says so', async () => {
+  const app = await reporting({ online: false });
+  await tap('Submit');
+  await tap('Done');
+  app.backend.override('put', '/v1/reports/:id', () => HttpResponse.error(), { once: true });
+
+  await app.setOnline(true);
+
+  await waitFor(() => expect(app.backend.reports).toHaveLength(1));
+});
+
 test('a report carries its reason, its comment and a copy of the result', async () => {
   const app = await reporting({ online: true });
   await type('Comment (optional)', 'Not for children');
@@ -35,6 +48,18 @@ test('a report carries its reason, its comment and a copy of the result', async 
   expect(app.backend.reports).toMatchObject([
     { reason: 'offensive', comment: 'Not for children', content: 'A rude joke' },
   ]);
+});
+
+test('a result from before the phone lost its identity can still be reported', async () => {
+  const app = await reporting({ online: true });
+  app.backend.override('put', '/v1/reports/:id', async ({ request }) => {
+    const { jobId } = await request.clone().json();
+    return jobId === app.backend.jobs[0].id ? refusal(404, 'not_found') : undefined;
+  });
+
+  await tap('Submit');
+
+  await waitFor(() => expect(app.backend.reports).toMatchObject([{ content: 'A rude joke' }]));
 });
 
 test('a comment over 500 characters cannot be submitted', async () => {

@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'e
 import { StatusBar } from 'expo-status-bar';
 import { useAccountUpdates } from '../../account/use-account.ts';
 import { useStoreConnection } from '../../account/use-store-connection.ts';
-import { useJobTracking } from '../../jobs/use-job-tracking.ts';
+import { useJobEndSignals, useJobTracking } from '../../jobs/use-job-tracking.ts';
 import { useCallSettling } from '../../live/use-call-settling.ts';
 import { WithAudioBar } from '../../results/speech/audio-bar.tsx';
 import { useDirection } from '../../ui/direction.ts';
@@ -28,6 +28,7 @@ export function AppStack() {
   useAccountUpdates();
   useStoreConnection();
   useJobTracking();
+  useJobEndSignals();
   useCallSettling();
   const { dark, colors } = useTheme();
   const base = dark ? DarkTheme : DefaultTheme;

@@ -2,8 +2,7 @@ import type { Deck, Slide } from '@multitool/contract';
 import { useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { deckMarkdown } from '../../exports/deck/deck-markdown.ts';
-import { saveDeck } from '../../jobs/tools/writing.ts';
+import { saveDeck, wordsOfDeck } from '../../jobs/tools/writing.ts';
 import { ActionBar, CopyButton } from '../../results/action-bar.tsx';
 import { offerExport } from '../../results/export/offer-export.ts';
 import { deckOffer } from '../../results/export/offers.ts';
@@ -14,6 +13,7 @@ import { FactsLine } from '../../results/writing/facts-line.tsx';
 import { ResultScreen } from '../../results/writing/result-screen.tsx';
 import { useEditing } from '../../results/writing/use-editing.ts';
 import { Card } from '../../ui/card.tsx';
+import { EdgeSwipeOnly } from '../../ui/edge-swipe-only.tsx';
 import { ScrollColumn } from '../../ui/screen.tsx';
 import { Section } from '../../ui/section.tsx';
 import { ContentText } from '../../ui/text.tsx';
@@ -52,6 +52,7 @@ export function DeckView({ id, onStartNew }: { id: string; onStartNew?: () => vo
         />
       }
     >
+      <EdgeSwipeOnly />
       <ScrollColumn ref={page} keyboardDismissMode="interactive">
         <FactsLine
           facts={[
@@ -74,7 +75,7 @@ export function DeckView({ id, onStartNew }: { id: string; onStartNew?: () => vo
               </Section>
             )}
             <ActionBar>
-              <CopyButton text={deckMarkdown(deck)} />
+              <CopyButton text={wordsOfDeck(deck)} />
               <ReportButton job={job} />
             </ActionBar>
             <SlideList slides={deck.slides} shown={shown} onShow={jumpTo} />

@@ -1,10 +1,4 @@
-import {
-  cleanText,
-  COSTS,
-  SLIDE_COUNT,
-  type OutlineSlide,
-  type SlidesInput,
-} from '@multitool/contract';
+import { COSTS, SLIDE_COUNT, type OutlineSlide, type SlidesInput } from '@multitool/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,12 +9,12 @@ import type { LocalJob } from '../../jobs/local-job.ts';
 import { JobOutcome } from '../../results/job-outcome.tsx';
 import { ReportButton } from '../../results/report-button.tsx';
 import { ToolScreen } from '../../results/tool-screen.tsx';
-import { SLIDES_DRAFT } from '../../results/writing/drafts.ts';
 import { useDraft } from '../../storage/drafts.ts';
 import { Button } from '../../ui/button.tsx';
 import { ScrollColumn } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/theme.ts';
+import { BRIEF_DRAFT } from './brief.ts';
 import { OutlineCards } from './outline-cards.tsx';
 import { BLANK_SLIDE, isFaulty, tidied } from './outline.ts';
 
@@ -36,7 +30,7 @@ interface OutlineEditorProps {
 export function OutlineEditor({ job, outline, onChange, onDiscard, onStart }: OutlineEditorProps) {
   const { t } = useTranslation();
   const { dialogs } = useDevice();
-  const [{ notes, tone }] = useDraft(SLIDES_DRAFT);
+  const [brief] = useDraft(BRIEF_DRAFT);
   const [open, setOpen] = useState<number>();
   const faulty = outline.findIndex(isFaulty);
   const failed = job?.input.step === 'deck' ? job.result : null;
@@ -67,9 +61,7 @@ export function OutlineEditor({ job, outline, onChange, onDiscard, onStart }: Ou
         label={failed?.failure ? t('common.retry') : t('slides.makeDeck')}
         credits={COSTS.slides}
         disabled={faulty >= 0}
-        onPress={() =>
-          onStart({ step: 'deck', notes: cleanText(notes), tone, outline: outline.map(tidied) })
-        }
+        onPress={() => onStart({ step: 'deck', ...brief, outline: outline.map(tidied) })}
       />
     </>
   );

@@ -1,6 +1,7 @@
-import { cleanText, OutlineSlide } from '@multitool/contract';
+import { cleanText, OutlineSlide, SLIDE_COUNT } from '@multitool/contract';
 
 export const BLANK_SLIDE: OutlineSlide = { title: '', bullets: [] };
+export const BLANK_OUTLINE = Array.from({ length: SLIDE_COUNT.min }, () => BLANK_SLIDE);
 
 /** A slide as it is sent, without the empty lines that editing leaves. */
 export function tidied({ title, bullets }: OutlineSlide): OutlineSlide {

@@ -1,11 +1,4 @@
-import {
-  cleanText,
-  COSTS,
-  LIMITS,
-  SLIDE_COUNT,
-  type OutlineSlide,
-  type SlidesInput,
-} from '@multitool/contract';
+import { cleanText, COSTS, LIMITS, SLIDE_COUNT, type SlidesInput } from '@multitool/contract';
 import { useTranslation } from 'react-i18next';
 import { SpendButton } from '../../account/spend-button.tsx';
 import type { JobResult } from '../../jobs/local-job.ts';
@@ -20,20 +13,19 @@ import { Button } from '../../ui/button.tsx';
 import { ScrollColumn } from '../../ui/screen.tsx';
 import { isSendable } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
-import { BLANK_SLIDE } from './outline.ts';
+import type { Brief } from './brief.ts';
 import { ToneChoice } from './tone-choice.tsx';
 
 const { min, max } = SLIDE_COUNT;
 const COUNTS = Array.from({ length: max - min + 1 }, (_, index) => min + index);
-const BLANK_OUTLINE = Array.from({ length: min }, () => BLANK_SLIDE);
 
 interface SlidesFormProps {
   failed: JobResult | null;
   onStart: (input: SlidesInput) => unknown;
-  onOutline: (outline: OutlineSlide[]) => void;
+  onOwnOutline: (brief: Brief) => void;
 }
 
-export function SlidesForm({ failed, onStart, onOutline }: SlidesFormProps) {
+export function SlidesForm({ failed, onStart, onOwnOutline }: SlidesFormProps) {
   const { t } = useTranslation();
   const [{ notes, tone, slideCount }, update] = useDraft(SLIDES_DRAFT);
   const sendable = isSendable(notes, LIMITS.notesCharacters);
@@ -62,7 +54,7 @@ export function SlidesForm({ failed, onStart, onOutline }: SlidesFormProps) {
               small
               disabled={!sendable}
               label={t('slides.ownOutline')}
-              onPress={() => onOutline(BLANK_OUTLINE)}
+              onPress={() => onOwnOutline({ notes: cleanText(notes), tone })}
             />
           )}
         </FormHead>

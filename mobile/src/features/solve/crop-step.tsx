@@ -1,6 +1,5 @@
 import { cleanText, COSTS, LIMITS } from '@multitool/contract';
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
 import Maximize from 'lucide-react-native/icons/maximize';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
@@ -14,11 +13,12 @@ import { FooterField, isTooLong } from '../../results/pictures/prompt.tsx';
 import { conversationRoute } from '../../results/routes.ts';
 import { ToolScreen } from '../../results/tool-screen.tsx';
 import { discardDraft, useDraft } from '../../storage/drafts.ts';
-import { SCRATCH_FOLDER } from '../../storage/folders.ts';
+import { extensionOf, SCRATCH_FOLDER } from '../../storage/folders.ts';
 import { useStorage } from '../../storage/storage.ts';
 import { Button } from '../../ui/button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/theme.ts';
+import { useReplaceScreen } from '../../ui/use-replace-screen.ts';
 import { inPixels, WHOLE_PHOTO } from './crop.ts';
 import { Cropper } from './cropper.tsx';
 import { SOLVE_DRAFT } from './solve-draft.ts';
@@ -29,20 +29,21 @@ export function CropStep({ photo, onRetake }: { photo: Photo; onRetake: () => vo
   const { files, photos } = useDevice();
   const storage = useStorage();
   const startJob = useStartJob();
+  const replaceScreen = useReplaceScreen();
   const [{ crop, note }, update] = useDraft(SOLVE_DRAFT);
   const [sending, setSending] = useState(false);
 
   async function solve() {
     const itemId = randomUUID();
     const screen = conversationRoute(itemId);
-    const part = `${SCRATCH_FOLDER}/${itemId}${photo.path.slice(photo.path.lastIndexOf('.'))}`;
+    const part = `${SCRATCH_FOLDER}/${itemId}${extensionOf(photo.path)}`;
     const input = { parentId: null, text: cleanText(note), attachmentPath: part };
     setSending(true);
     try {
       const longestSide = LIMITS.imageLongestSide;
       await photos.redraw({ from: photo.path, to: part, longestSide, crop: inPixels(crop, photo) });
       if (!(await startJob({ tool: 'solve', input, itemId, screen }, COSTS.solve))) return;
-      router.replace(screen);
+      replaceScreen(screen);
       await discardDraft(storage, SOLVE_DRAFT);
     } finally {
       setSending(false);

@@ -29,6 +29,14 @@ test('the top third of an upright photo is its first third of rows', () => {
   expect(pixels).toEqual({ originX: 0, originY: 0, width: 3024, height: 1344 });
 });
 
+test('the thinnest crop, pushed to the top and pulled further, stays inside the photo', () => {
+  const atTop = shifted({ ...MIDDLE, top: 0.25, bottom: 0.3 }, 0, -1);
+
+  const pulled = withCornerMoved(atTop, 'topLeft', 0, -1);
+
+  expect(inPixels(pulled, size(3024, 4032)).originY).toBeGreaterThanOrEqual(0);
+});
+
 test.each([
   ["of the viewfinder's shape", size(2000, 4000), { left: 0.125, top: 0.375 }],
   ['wider than the viewfinder', size(3000, 4000), { left: 0.25, top: 0.375 }],

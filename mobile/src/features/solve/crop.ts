@@ -1,3 +1,4 @@
+import { clamp } from 'react-native-reanimated';
 import type { Redrawing, Size } from '../../device/redraw-photo.ts';
 
 /** Each edge as a share of the photo's width or height, from its top left corner. */
@@ -22,19 +23,14 @@ export const WHOLE_PHOTO: Crop = { left: 0, top: 0, right: 1, bottom: 1 };
 
 const SMALLEST_SIDE = 0.05;
 
-function between(lowest: number, value: number, highest: number): number {
-  'worklet';
-  return Math.min(highest, Math.max(lowest, value));
-}
-
 export function withCornerMoved(crop: Crop, corner: Corner, across: number, down: number): Crop {
   'worklet';
   const { left, top, right, bottom } = crop;
   const moved = {
-    left: between(0, left + across, right - SMALLEST_SIDE),
-    top: between(0, top + down, bottom - SMALLEST_SIDE),
-    right: between(left + SMALLEST_SIDE, right + across, 1),
-    bottom: between(top + SMALLEST_SIDE, bottom + down, 1),
+    left: clamp(left + across, 0, right - SMALLEST_SIDE),
+    top: clamp(top + down, 0, bottom - SMALLEST_SIDE),
+    right: clamp(right + across, left + SMALLEST_SIDE, 1),
+    bottom: clamp(bottom + down, top + SMALLEST_SIDE, 1),
   };
   const [side, end] = CORNER_EDGES[corner];
   return { ...crop, [side]: moved[side], [end]: moved[end] };
@@ -42,8 +38,8 @@ export function withCornerMoved(crop: Crop, corner: Corner, across: number, down
 
 export function shifted({ left, top, right, bottom }: Crop, across: number, down: number): Crop {
   'worklet';
-  const x = between(-left, across, 1 - right);
-  const y = between(-top, down, 1 - bottom);
+  const x = clamp(across, -left, 1 - right);
+  const y = clamp(down, -top, 1 - bottom);
   return { left: left + x, top: top + y, right: right + x, bottom: bottom + y };
 }
 
@@ -61,8 +57,9 @@ export function framedPart(frame: Size, viewfinder: Size, photo: Size): Crop {
 }
 
 export function inPixels(crop: Crop, photo: Size): Redrawing['crop'] {
-  const originX = Math.floor(crop.left * photo.width);
-  const originY = Math.floor(crop.top * photo.height);
+  // Towards zero, since sums of fractions can leave an edge a hair below it.
+  const originX = Math.trunc(crop.left * photo.width);
+  const originY = Math.trunc(crop.top * photo.height);
   return {
     originX,
     originY,

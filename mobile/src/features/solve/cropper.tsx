@@ -10,10 +10,10 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Size } from '../../device/redraw-photo.ts';
 import type { Photo } from '../../jobs/tools/pictures.ts';
-import { adjustable } from '../../results/pictures/adjustable.ts';
 import { fitWithin } from '../../results/pictures/fit.ts';
 import { OVERLAY } from '../../results/pictures/overlay.tsx';
 import { Picture } from '../../results/pictures/picture.tsx';
+import { adjustable } from '../../ui/adjustable.ts';
 import { radius, TOUCH_TARGET } from '../../ui/theme.ts';
 import { CORNER_EDGES, CORNERS, shifted, withCornerMoved, type Corner, type Crop } from './crop.ts';
 import { FRAME_STYLE } from './stage.tsx';

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { newUser, subscriber, tap, type } from '../../../test/app.tsx';
+import { goBack, inTool, newUser, subscriber, tap, type } from '../../../test/app.tsx';
 import { ask } from '../../../test/chatting.ts';
-import { adjust, inTool, photosSent, pictureShown } from '../../../test/picturing.ts';
+import { adjust, photosSent, pictureShown } from '../../../test/picturing.ts';
 
 async function withCameraDenied() {
   const app = await subscriber();
@@ -17,7 +17,7 @@ async function solve(app) {
 }
 
 describe('the camera', () => {
-  test('with permission denied, there is an explanation and an "Open settings" button', async () => {
+  test('with permission denied, the explanation leads to system settings', async () => {
     const { device } = await withCameraDenied();
 
     await tap('Open settings');
@@ -71,21 +71,45 @@ describe('solving', () => {
     return app;
   }
 
-  test('the steps open in Chat, under the photo and the note', async () => {
-    const app = await solved();
+  test('the note is sent with the photo', async () => {
+    const { backend } = await solved();
 
-    expect(await pictureShown(app)).toBe('a mug');
-    expect(app.backend.jobs).toMatchObject([
+    expect(backend.jobs).toMatchObject([
       { tool: 'solve', input: { messages: [{ text: 'Only part b' }] } },
     ]);
   });
 
-  test('a follow-up is a chat message that still sees the photo', async () => {
+  test('the steps open in Chat, under the photo', async () => {
+    expect(await pictureShown(await solved())).toBe('a mug');
+  });
+
+  test('a follow-up is a chat message', async () => {
+    const { tool } = await ask(await solved(), 'Why?');
+
+    expect(tool).toBe('chat');
+  });
+
+  test('a follow-up still sees the photo', async () => {
     const app = await solved();
 
-    const { tool, input } = await ask(app, 'Why?');
+    const { input } = await ask(app, 'Why?');
 
-    expect([tool, input.messages[0].uploadId]).toEqual(['chat', app.backend.uploads[0].id]);
+    expect(input.messages[0].uploadId).toBe(app.backend.uploads[0].id);
+  });
+
+  test('someone who goes back while the photo is being cut stays on Home', async () => {
+    const app = await inTool('/solve');
+    await tap('Take a photo');
+    await screen.findByText('Whole photo');
+    const cutting = Promise.withResolvers();
+    app.device.photos.redrawing = cutting.promise;
+    await tap('Solve · 2 credits');
+
+    await goBack();
+    cutting.resolve();
+    await app.nextJob();
+
+    expect(screen.getByRole('button', { name: 'Photo Edit' })).toBeOnTheScreen();
   });
 
   test('only the cropped part stays on the phone', async () => {
@@ -94,7 +118,7 @@ describe('solving', () => {
     expect(device.files.paths()).toEqual([expect.stringMatching(/^items\//)]);
   });
 
-  test('an unreadable photo is refunded, and Retake leads back to the camera', async () => {
+  test('after an unreadable photo, Retake leads back to the camera', async () => {
     const app = await inTool('/solve');
     await tap('Take a photo');
     (await solve(app)).fail('unreadable');

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { Failure } from '../../jobs/local-job.ts';
 import { useJobTracker } from '../../jobs/tracker.ts';
@@ -9,9 +8,11 @@ import { toolRoute } from '../../results/routes.ts';
 import { setItemSound } from '../../results/speech/takes.ts';
 import { useDeleting } from '../../results/use-deleting.ts';
 import { useStorage } from '../../storage/storage.ts';
+import { BusyLine } from '../../ui/busy-line.tsx';
 import { Button } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
 import { Notice } from '../../ui/notice.tsx';
-import { Waiting } from './waiting.tsx';
+import { useReplaceScreen } from '../../ui/use-replace-screen.ts';
 
 /** Has the server measure a file, which gives its price. */
 export function Measuring({ itemId, path }: { itemId: string; path: string }) {
@@ -19,6 +20,7 @@ export function Measuring({ itemId, path }: { itemId: string; path: string }) {
   const storage = useStorage();
   const { uploads } = useJobTracker();
   const { confirmDelete } = useDeleting();
+  const replaceScreen = useReplaceScreen();
   const failureText = useFailureText();
 
   async function measure(): Promise<Failure | null> {
@@ -29,7 +31,7 @@ export function Measuring({ itemId, path }: { itemId: string; path: string }) {
   }
 
   async function startOver() {
-    if (await confirmDelete(itemId)) router.replace(toolRoute('transcribe'));
+    if (await confirmDelete(itemId)) replaceScreen(toolRoute('transcribe'));
   }
 
   const { data, error, fetchStatus, refetch } = useQuery({
@@ -43,11 +45,17 @@ export function Measuring({ itemId, path }: { itemId: string; path: string }) {
   const failure = error ? uploadFailure(error) : data;
 
   if (fetchStatus === 'paused') return null;
-  if (fetchStatus === 'fetching' || !failure) return <Waiting label={t('transcript.measuring')} />;
+  if (fetchStatus === 'fetching' || !failure) {
+    return (
+      <Card>
+        <BusyLine label={t('transcribe.measuring')} />
+      </Card>
+    );
+  }
   return (
     <Notice tone="error" title={failureText(failure)} detail={t('job.notCharged')}>
       {failure.code === 'unsupported_media' || failure.code === 'too_large' ? (
-        <Button small label={t('transcript.startOver')} onPress={startOver} />
+        <Button small label={t('transcribe.startOver')} onPress={startOver} />
       ) : (
         <Button small label={t('common.retry')} onPress={refetch} />
       )}

@@ -19,7 +19,7 @@ export function addRecording(
   });
 }
 
-const EXTENSION = /\.[a-z\d]{2,4}$/i;
+const EXTENSION = /\.([a-z\d]{2,4})$/i;
 
 /** Makes an item of a picked file. False if the file is over the limit. */
 export async function importRecording(
@@ -29,14 +29,15 @@ export async function importRecording(
 ): Promise<boolean> {
   if (size > LIMITS.audioBytes) return false;
   const { files } = storage;
-  // The server reads the type from the bytes, but iOS plays a file by its extension.
-  const extension = EXTENSION.exec(name)?.[0].toLowerCase() ?? '.m4a';
   const copy = `${SCRATCH_FOLDER}/${id}`;
   await files.copyIn(uri, copy);
 
-  let sound = extension === '.aac' ? await keepAac(device, copy, itemFolder(id)) : null;
+  const { soundExtension } = await import('./sound-extension.ts');
+  const named = EXTENSION.exec(name)?.[1]?.toLowerCase() ?? 'm4a';
+  const extension = (await soundExtension(await files.read(copy))) ?? named;
+  let sound = extension === 'aac' ? await keepAac(device, copy, itemFolder(id)) : null;
   if (!sound) {
-    sound = { path: `${itemFolder(id)}/sound${extension}`, seconds: null };
+    sound = { path: `${itemFolder(id)}/sound.${extension}`, seconds: null };
     await files.moveIn(files.uri(copy), sound.path);
   }
   files.remove(copy);

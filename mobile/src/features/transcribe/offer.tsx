@@ -1,4 +1,4 @@
-import { COSTS } from '@multitool/contract';
+import { COSTS, voiceSamples, type Segment } from '@multitool/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { SpendButton } from '../../account/spend-button.tsx';
@@ -24,13 +24,13 @@ export function OfferNotice({ offer: { fromMinute, minutes, uncovered } }: { off
     return (
       <Notice
         tone="warning"
-        title={t('transcript.short.title', { time: format.duration((fromMinute + minutes) * 60) })}
-        detail={t('transcript.short.detail', { price })}
+        title={t('transcribe.short.title', { time: format.duration((fromMinute + minutes) * 60) })}
+        detail={t('transcribe.short.detail', { price })}
       >
         <Button
           small
           kind="soft"
-          label={t('transcript.topUp')}
+          label={t('credits.topUp')}
           onPress={() => router.push(topUpRoute(priceOf(minutes + uncovered)))}
         />
       </Notice>
@@ -40,23 +40,25 @@ export function OfferNotice({ offer: { fromMinute, minutes, uncovered } }: { off
     return (
       <EmptyState
         {...TOOL_LOOK.transcribe}
-        title={t('transcript.saved.title')}
-        detail={t('transcript.saved.detail')}
+        title={t('transcribe.saved.title')}
+        detail={t('transcribe.saved.detail')}
       />
     );
   }
   const time = format.duration(fromMinute * 60);
-  return <Notice tone="info" title={t('transcript.endsAt', { time })} />;
+  return <Notice tone="info" title={t('transcribe.endsAt', { time })} />;
 }
 
 interface OfferButtonProps {
   item: RecordingItem;
   path: string;
+  /** What has been transcribed so far, whose speakers keep their numbers. */
+  lines: Segment[];
   offer: Offer;
   isRetry: boolean;
 }
 
-export function OfferButton({ item, path, offer, isRetry }: OfferButtonProps) {
+export function OfferButton({ item, path, lines, offer, isRetry }: OfferButtonProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const startJob = useStartJob();
@@ -65,13 +67,13 @@ export function OfferButton({ item, path, offer, isRetry }: OfferButtonProps) {
 
   function label() {
     const time = format.duration((fromMinute + minutes) * 60);
-    if (uncovered > 0) return t('transcript.startUpTo', { time });
+    if (uncovered > 0) return t('transcribe.startUpTo', { time });
     if (isRetry) return t('common.retry');
-    return fromMinute > 0 ? t('transcript.startRest') : t('transcript.start');
+    return fromMinute > 0 ? t('transcribe.startRest') : t('transcribe.start');
   }
 
   function start() {
-    const input = { path, fromMinute, minutes };
+    const input = { path, fromMinute, minutes, voices: voiceSamples(lines) };
     return startJob(
       { tool: 'transcribe', input, itemId: item.id, screen: itemRoute(item) },
       credits,

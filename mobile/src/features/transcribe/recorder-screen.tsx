@@ -11,13 +11,14 @@ import { UNSAVED_TAKES } from '../../results/speech/takes.ts';
 import { useRecordingId, useTake } from '../../results/speech/use-audio.ts';
 import { useKept } from '../../storage/use-kept.ts';
 import { Badge } from '../../ui/badge.tsx';
+import { BusyLine } from '../../ui/busy-line.tsx';
 import { Button } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { ScrollColumn } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/theme.ts';
 import type { RecordingItem } from './new-recording.ts';
-import { Waiting } from './waiting.tsx';
 
 /** An item that has no sound yet. */
 export function RecorderScreen({ item }: { item: RecordingItem }) {
@@ -32,7 +33,9 @@ export function RecorderScreen({ item }: { item: RecordingItem }) {
       <ItemScreen item={item}>
         <ScrollColumn>
           {isSaving ? (
-            <Waiting label={t('recording.saving')} />
+            <Card>
+              <BusyLine label={t('recording.saving')} />
+            </Card>
           ) : (
             <Notice tone="error" title={t('failure.no_sound')} />
           )}

@@ -2,9 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { goBack, goTo, newUser, subscriber, tap } from '../../../test/app.tsx';
 import { fakeAudio } from '../../../test/fake-audio.ts';
-import { recording, transcribe } from '../../../test/transcribing.ts';
-
-const button = (name) => screen.findByRole('button', { name });
+import { button, recording, transcribe } from '../../../test/transcribing.ts';
 
 test('a finished recording shows its price before anything is sent', async () => {
   const app = await recording(61);
@@ -44,7 +42,7 @@ test('a phone call shows as a pause that can be resumed', async () => {
   expect(await button('Resume')).toBeOnTheScreen();
 });
 
-test('a recording goes on when the user leaves, and a bar leads back to it', async () => {
+test('a bar leads back to a recording that the user has left running', async () => {
   await recording(30);
 
   await goBack();
@@ -63,6 +61,17 @@ test('a recording that ends while the user is elsewhere is in History', async ()
   expect(await button('Transcribe · 3 credits')).toBeOnTheScreen();
 });
 
+test('a recording that Android keeps running after the app is swiped away can be finished', async () => {
+  const app = await recording(61);
+  await app.kill();
+  await app.open();
+  await tap('Recording');
+
+  await tap('Finish');
+
+  expect(await button('Transcribe · 2 credits')).toBeOnTheScreen();
+});
+
 test('what was recorded before a crash is there at the next launch', async () => {
   const app = await recording(130);
   const { files, audio } = app.device;
@@ -77,14 +86,30 @@ test('what was recorded before a crash is there at the next launch', async () =>
   expect(await button('Transcribe · 3 credits')).toBeOnTheScreen();
 });
 
-test('a recording that cannot be converted is kept as it is, and measured by the server', async () => {
-  const { device } = await recording(61);
-  device.reportError.mockImplementation();
-  jest.spyOn(device.files, 'write').mockRejectedValueOnce(new Error('No space left on device'));
+describe('a recording whose conversion runs out of space', () => {
+  async function finishedOnAFullPhone() {
+    const { files, reportError } = (await recording(61)).device;
+    const { write } = files;
+    reportError.mockImplementation();
+    jest.spyOn(files, 'write').mockImplementationOnce(async (path) => {
+      await write(path, 'the first half');
+      throw new Error('No space left on device');
+    });
+    await tap('Finish');
+    return files;
+  }
 
-  await tap('Finish');
+  test('is measured by the server', async () => {
+    await finishedOnAFullPhone();
 
-  expect(await button('Transcribe · 2 credits')).toBeOnTheScreen();
+    expect(await button('Transcribe · 2 credits')).toBeOnTheScreen();
+  });
+
+  test('is kept as it is, with no half-written copy', async () => {
+    const files = await finishedOnAFullPhone();
+
+    await waitFor(() => expect(files.paths()).toEqual([expect.stringMatching(/^items\/.*aac$/)]));
+  });
 });
 
 test('turning back at the paywall keeps the recording', async () => {
@@ -98,7 +123,7 @@ test('turning back at the paywall keeps the recording', async () => {
   expect(await button('Transcribe · 2 credits')).toBeOnTheScreen();
 });
 
-test('55 minutes whose upload breaks are kept, and cost 55 credits once on a retry', async () => {
+test('55 minutes whose upload breaks cost 55 credits once on a retry', async () => {
   const app = await recording(55 * 60);
   app.backend.override('post', '/v1/uploads', () => HttpResponse.error(), { once: true });
   await tap('Finish');
@@ -111,13 +136,20 @@ test('55 minutes whose upload breaks are kept, and cost 55 credits once on a ret
   expect(app.backend.ledger.map(({ amount }) => amount)).toEqual([-55]);
 });
 
-test('deleting a running recording closes the microphone and leaves no file', async () => {
+test('deleting a running recording closes the microphone', async () => {
+  const { device } = await recording(30);
+
+  await tap('Delete');
+
+  await waitFor(() => expect(device.audio.microphone.isOpen).toBe(false));
+});
+
+test('deleting a running recording leaves no file', async () => {
   const { device } = await recording(30);
 
   await tap('Delete');
 
   await waitFor(() => expect(device.files.paths()).toEqual([]));
-  expect(device.audio.microphone.isOpen).toBe(false);
 });
 
 test('a denied microphone is explained, with a way to the settings', async () => {

@@ -23,7 +23,7 @@ function useWording(): Wording {
   const { t } = useTranslation();
   const format = useFormat();
   return useMemo(
-    () => ({ time: format.duration, speaker: (number) => t('transcript.speaker', { number }) }),
+    () => ({ time: format.duration, speaker: (number) => t('transcribe.speaker', { number }) }),
     [t, format],
   );
 }

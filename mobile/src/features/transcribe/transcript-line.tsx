@@ -38,12 +38,12 @@ export function TranscriptLine({ track, line, previous, next }: TranscriptLinePr
           color={SPEAKER_HUES[(speaker - 1) % SPEAKER_HUES.length]}
           style={styles.speaker}
         >
-          {t('transcript.speaker', { number: speaker })}
+          {t('transcribe.speaker', { number: speaker })}
         </Text>
       )}
       <Touchable
         aria-selected={isHeard}
-        accessibilityHint={t('transcript.playFromHere')}
+        accessibilityHint={t('transcribe.playFromHere')}
         onPress={() => play(track, start)}
         style={[styles.line, isHeard && { backgroundColor: colors.accentSoft }]}
       >

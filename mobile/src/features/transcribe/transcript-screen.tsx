@@ -16,7 +16,7 @@ import type { RecordingItem } from './new-recording.ts';
 import { OfferButton, OfferNotice } from './offer.tsx';
 import { LaterPiece, MakeFromTranscript, TranscriptActions } from './transcript-actions.tsx';
 import { TranscriptLine } from './transcript-line.tsx';
-import { joinPieces, paidPieces, type Piece } from './transcript.ts';
+import { linesOf, paidPieces, type Piece } from './transcript.ts';
 import { useOffer } from './use-offer.ts';
 
 interface TranscriptScreenProps {
@@ -25,11 +25,9 @@ interface TranscriptScreenProps {
   jobs: Piece[];
 }
 
-const linesOf = (piece: Piece) => piece.result?.output?.segments ?? [];
-
 export function TranscriptScreen({ item, sound: { path, seconds }, jobs }: TranscriptScreenProps) {
   const { title } = item;
-  const lines = useMemo(() => joinPieces(jobs.map(linesOf)), [jobs]);
+  const lines = useMemo(() => jobs.flatMap(linesOf), [jobs]);
   const [firstPiece, ...laterPieces] = paidPieces(jobs);
   const latest = jobs.at(-1);
   const running = latest && !latest.result ? latest : null;
@@ -60,7 +58,9 @@ export function TranscriptScreen({ item, sound: { path, seconds }, jobs }: Trans
     <>
       {firstPiece && <MakeFromTranscript title={title} lines={lines} />}
       {running && <CancelJobButton job={running} />}
-      {!running && offer && <OfferButton item={item} path={path} offer={offer} isRetry={isRetry} />}
+      {!running && offer && (
+        <OfferButton item={item} path={path} lines={lines} offer={offer} isRetry={isRetry} />
+      )}
     </>
   );
 

@@ -1,12 +1,11 @@
 import { LIMITS } from '@multitool/contract';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { HttpResponse } from 'msw';
+import { silentAac } from '../../../../dev/preview/silent-aac.ts';
 import { goBack, goTo, tap, type } from '../../../test/app.tsx';
 import { refusal } from '../../../test/mock-jobs.ts';
-import { aboutToImport, imported, transcribe } from '../../../test/transcribing.ts';
-
-const button = (name) => screen.findByRole('button', { name });
+import { aboutToImport, button, imported, transcribe } from '../../../test/transcribing.ts';
 
 async function transcribed() {
   const app = await imported(61);
@@ -19,25 +18,81 @@ describe('importing', () => {
     expect((await transcribed()).backend.uploads).toHaveLength(1);
   });
 
-  test('a file over 25 MB is refused, and no copy of it stays', async () => {
-    const { device } = await aboutToImport(61);
-    device.audio.offerFile('Memo.M4A', 'sound', LIMITS.audioBytes + 1);
+  const EMPTY_TAG = Buffer.from('ID3\x04\0\0\0\0\0\0');
+
+  test.each([
+    ['An M4A', 'Memo.mp3', 'sound.mp4', Buffer.from('\0\0\0\x10ftypM4A \0\0\0\0')],
+    ['A WAV', 'Memo.aac', 'sound.wav', Buffer.from('RIFF\0\0\0\0WAVEfmt ')],
+    ['Bare AAC', 'Memo', 'sound.m4a', silentAac(5)],
+    ['Bare AAC with a tag', 'Memo.mp3', 'sound.m4a', Buffer.concat([EMPTY_TAG, silentAac(5)])],
+    ['Opus', 'Memo.OPUS', 'sound.opus', Buffer.from('OggS\0\x02')],
+  ])('%s named %s is kept as %s', async (_, name, kept, bytes) => {
+    const { audio, files } = (await aboutToImport(5)).device;
+    audio.offerFile(name, bytes);
 
     await tap('Import a file');
 
-    expect(await screen.findByText(/This file is over 25 MB/)).toBeOnTheScreen();
-    expect([...device.files.paths(), ...device.files.outside.keys()]).toEqual([]);
+    await button('Transcribe · 1 credit');
+    expect(files.paths().map((path) => path.split('/').at(-1))).toEqual([kept]);
   });
 
-  test('a format that the server refuses is named', async () => {
-    const { backend } = await aboutToImport(61);
-    backend.override('post', '/v1/uploads', () =>
-      refusal(415, 'unsupported_media', { format: 'AMR' }),
-    );
+  describe('a file over 25 MB', () => {
+    async function importedTooLarge() {
+      const { device } = await aboutToImport(61);
+      device.audio.offerFile('Memo.M4A', 'sound', LIMITS.audioBytes + 1);
+      await tap('Import a file');
+      return device.files;
+    }
 
+    test('is refused', async () => {
+      await importedTooLarge();
+
+      expect(await screen.findByText(/This file is over 25 MB/)).toBeOnTheScreen();
+    });
+
+    test('leaves no copy', async () => {
+      const files = await importedTooLarge();
+
+      await waitFor(() => expect([...files.paths(), ...files.outside.keys()]).toEqual([]));
+    });
+  });
+
+  describe('a format that the server refuses', () => {
+    async function importedAmr() {
+      const { backend } = await aboutToImport(61);
+      backend.override('post', '/v1/uploads', () =>
+        refusal(415, 'unsupported_media', { format: 'AMR' }),
+      );
+      await tap('Import a file');
+    }
+
+    test('is named', async () => {
+      await importedAmr();
+
+      expect(await screen.findByText("AMR files aren't supported")).toBeOnTheScreen();
+    });
+
+    test('has a way back to the picker', async () => {
+      await importedAmr();
+
+      await tap('Delete and start again');
+
+      expect(await button('Import a file')).toBeOnTheScreen();
+    });
+  });
+
+  test('a file that arrives after the user has left does not take them back', async () => {
+    const { files } = (await aboutToImport(61)).device;
+    const { copyIn } = files;
+    const download = Promise.withResolvers();
+    files.copyIn = (uri, path) => download.promise.then(() => copyIn(uri, path));
     await tap('Import a file');
+    await goBack();
 
-    expect(await screen.findByText("AMR files aren't supported")).toBeOnTheScreen();
+    await act(async () => download.resolve());
+    await waitFor(() => expect(files.outside.size).toBe(0));
+
+    expect(await button('Dictate a question')).toBeOnTheScreen();
   });
 
   test('a broken upload can be tried again', async () => {
@@ -58,19 +113,30 @@ describe('a recording longer than the balance', () => {
     expect(await screen.findByText('Your credits cover this up to 20:00')).toBeOnTheScreen();
   });
 
-  test('has its rest transcribed later, with no minute paid for twice', async () => {
+  /** Pays for 20 minutes, and for the rest after a renewal. Gives the second job. */
+  async function boughtInTwo() {
     const app = await imported(55 * 60, { credits: 20 });
     await transcribe(app, 'Transcribe up to 20:00 · 20 credits');
     app.backend.subscribe(100);
     await app.kill();
     await app.open('/history');
     await tap(/^Memo/);
-
     const later = [{ start: 1205, end: 1209, speaker: 1, text: 'Next item.' }];
-    const job = await transcribe(app, 'Transcribe the rest · 35 credits', later);
+    return transcribe(app, 'Transcribe the rest · 35 credits', later);
+  }
 
-    expect(job.input).toMatchObject({ fromMinute: 20, minutes: 35 });
-    expect(screen.getByText('Sales are up.')).toBeOnTheScreen();
+  test('has no minute paid for twice', async () => {
+    expect((await boughtInTwo()).input).toMatchObject({ fromMinute: 20, minutes: 35 });
+  });
+
+  test('ends as one transcript', async () => {
+    await boughtInTwo();
+
+    expect(screen.getAllByText(/Sales are up|Next item/)).toHaveLength(2);
+  });
+
+  test('tells the server which voices have a number already', async () => {
+    expect((await boughtInTwo()).input.voices).toMatchObject([{ speaker: 1 }, { speaker: 2 }]);
   });
 });
 
@@ -84,13 +150,30 @@ test('a recording with no speech says that it was refunded', async () => {
 });
 
 describe('a transcript', () => {
-  test('plays from the line that is tapped, and marks it', async () => {
+  test('plays from the line that is tapped', async () => {
     const { speaker } = (await transcribed()).device.audio;
 
     await tap(/Sales are up/);
 
+    await waitFor(() => expect(speaker).toMatchObject({ playing: true, position: 42 }));
+  });
+
+  test('marks the line that is being heard', async () => {
+    await transcribed();
+
+    await tap(/Sales are up/);
+
     expect(await screen.findByRole('button', { selected: true })).toHaveTextContent(/Sales are up/);
-    expect(speaker).toMatchObject({ playing: true, position: 42 });
+  });
+
+  test('takes a second tap before any sound without blaming the microphone', async () => {
+    const wake = (await transcribed()).device.audio.wakeSlowly();
+    await tap(/Shall we begin/);
+
+    await tap(/Sales are up/);
+    await act(wake);
+
+    expect(screen.queryByText('Finish the recording or call first.')).toBeNull();
   });
 
   test('can be moved through by a screen reader', async () => {

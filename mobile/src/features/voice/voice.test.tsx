@@ -26,7 +26,7 @@ describe('starting', () => {
     expect(await screen.findByText('Thirteen AI tools, one plan')).toBeOnTheScreen();
   });
 
-  test('a denied microphone is explained, and nothing is dialled', async () => {
+  test('a denied microphone is explained before anything is dialled', async () => {
     const app = await atCallScreen('voice');
     app.device.permissions.granted.microphone = false;
 
@@ -105,7 +105,7 @@ describe('talking', () => {
     expect(item.content.turns).toMatchObject([PERU]);
   });
 
-  test('a turn that cannot be saved stays on the screen, and the user is told', async () => {
+  test('a turn that cannot be saved stays on the screen with a warning', async () => {
     const app = await inCall('voice');
     app.device.reportError.mockReset();
     await app.query((sql) => sql`PRAGMA query_only = ON`);
@@ -152,7 +152,7 @@ describe('pausing', () => {
 });
 
 describe('ending', () => {
-  test('going back ends the call, and stays to show its cost', async () => {
+  test('going back ends the call on a screen that shows its cost', async () => {
     const app = await inCall('voice');
     await exchange(app, PERU);
 

@@ -137,6 +137,7 @@ export default {
     unsupported_media: 'هذا النوع من الملفات غير مدعوم',
     format: 'ملفات {{name}} غير مدعومة',
     no_sound: 'لا يحتوي هذا الملف على صوت',
+    joined: 'يبدو أن هذا الملف يضم عدة تسجيلات مدموجة. استورد كل تسجيل على حدة.',
     damaged: 'هذا الملف تالف',
     upload_failed: 'لم يكتمل الرفع',
     expired: 'لم تعد هذه النتيجة موجودة على الخادم',
@@ -256,7 +257,7 @@ export default {
   consent: {
     title: 'قبل أن ترسل',
     detail:
-      'لكي نجيبك، نرسل ما تقدّمه للأداة من نصوص وصور وصوت إلى مزوّد الذكاء الاصطناعي: {{providers}}.',
+      'لكي نجيبك، نرسل ما تقدّمه للأداة من نصوص وصور وصوت إلى نماذج ذكاء اصطناعي تشغّلها {{providers}}.',
     erased: 'يمحو خادمنا النصوص فور وصول النتيجة إلى هاتفك، والملفات بعد يوم',
     mistakes: 'قد يخطئ الذكاء الاصطناعي، فتحقق مما يهمك',
     withdraw: 'يمكنك سحب موافقتك من الإعدادات',
@@ -521,6 +522,12 @@ export default {
     words_few: '{{count, number}} كلمات',
     words_many: '{{count, number}} كلمة',
     words_other: '{{count, number}} كلمة',
+    characters_zero: '{{count, number}} حرف',
+    characters_one: 'حرف واحد',
+    characters_two: 'حرفان',
+    characters_few: '{{count, number}} أحرف',
+    characters_many: '{{count, number}} حرفًا',
+    characters_other: '{{count, number}} حرف',
     shorter: 'أقصر',
     longer: 'أطول',
     write: 'كتابة',
@@ -606,7 +613,6 @@ export default {
     },
   },
   markdown: {
-    copy: 'نسخ',
     bullet: 'نقطة تعداد',
     item: 'العنصر {{number}}',
     quote: 'اقتباس',
@@ -648,7 +654,7 @@ export default {
     title: 'تسجيل، {{when}}',
     noSpace: 'توشك مساحة هاتفك على النفاد. أفرغ بعضها ثم سجّل.',
   },
-  transcript: {
+  transcribe: {
     intro: {
       title: 'حوّل الكلام إلى نص',
       detail: 'محاضرات واجتماعات ومقابلات، مع التوقيت وتمييز المتحدثين.',
@@ -670,7 +676,6 @@ export default {
       title: 'يكفي رصيدك للتفريغ حتى {{time}}',
       detail: 'تكلفة الباقي {{price}}، ويمكنك تفريغه لاحقًا. لن تدفع ثمن أي دقيقة مرتين.',
     },
-    topUp: 'إضافة نقاط',
     endsAt: 'ينتهي النص عند {{time}}',
     speaker: 'المتحدث {{number, number}}',
     playFromHere: 'يشغّل التسجيل من هنا',

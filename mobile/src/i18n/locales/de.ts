@@ -125,6 +125,7 @@ export default {
     unsupported_media: 'Dieser Dateityp wird nicht unterstützt',
     format: '{{name}}-Dateien werden nicht unterstützt',
     no_sound: 'Diese Datei hat keinen Ton',
+    joined: 'Diese Datei besteht offenbar aus mehreren Aufnahmen. Importiere sie einzeln.',
     damaged: 'Diese Datei ist beschädigt',
     upload_failed: 'Das Hochladen wurde nicht abgeschlossen',
     expired: 'Dieses Ergebnis liegt nicht mehr auf dem Server',
@@ -255,7 +256,7 @@ export default {
   consent: {
     title: 'Bevor du sendest',
     detail:
-      'Um dir zu antworten, senden wir Texte, Fotos und Audio, die du einem Tool gibst, an diesen KI-Anbieter: {{providers}}.',
+      'Um dir zu antworten, senden wir Texte, Fotos und Audio, die du einem Tool gibst, an KI-Modelle, die von {{providers}} betrieben werden.',
     erased:
       'Unser Server löscht Texte, sobald dein Gerät das Ergebnis hat, und Dateien einen Tag später',
     mistakes: 'KI kann sich irren, prüfe also Wichtiges nach',
@@ -525,6 +526,8 @@ export default {
     types: { essay: 'Aufsatz', report: 'Bericht', letter: 'Brief' },
     words_one: '{{count, number}} Wort',
     words_other: '{{count, number}} Wörter',
+    characters_one: '{{count, number}} Zeichen',
+    characters_other: '{{count, number}} Zeichen',
     shorter: 'Kürzer',
     longer: 'Länger',
     write: 'Schreiben',
@@ -610,7 +613,6 @@ export default {
     },
   },
   markdown: {
-    copy: 'Kopieren',
     bullet: 'Aufzählungspunkt',
     item: 'Punkt {{number}}',
     quote: 'Zitat',
@@ -652,7 +654,7 @@ export default {
     title: 'Aufnahme vom {{when}}',
     noSpace: 'Dein Speicher ist fast voll. Gib vor der Aufnahme Platz frei.',
   },
-  transcript: {
+  transcribe: {
     intro: {
       title: 'Aus Sprache wird Text',
       detail: 'Vorlesungen, Meetings und Interviews, mit Zeitmarken und Sprechern.',
@@ -675,7 +677,6 @@ export default {
       detail:
         'Den Rest kannst du später für {{price}} nachholen. Keine Minute wird doppelt berechnet.',
     },
-    topUp: 'Credits aufladen',
     endsAt: 'Das Transkript endet bei {{time}}',
     speaker: 'Person {{number, number}}',
     playFromHere: 'Spielt die Aufnahme ab hier ab',

@@ -96,7 +96,7 @@ export default {
     },
     waitingFor: { connection: 'Reconnecting', space: 'Your phone is out of space' },
     freeSpace:
-      'Your result is ready, and waits for 30 days. Free some space to get it at no extra cost.',
+      'Your result is ready, and waits for 30 days. Free up some space to get it at no extra cost.',
     safeToLeave: "It's safe to leave. The result will be waiting for you.",
     running: '{{name}}: {{stage}}',
     ready: '{{name}}: Ready',
@@ -121,6 +121,7 @@ export default {
     unsupported_media: "This type of file isn't supported",
     format: "{{name}} files aren't supported",
     no_sound: 'This file has no sound',
+    joined: 'This file seems to be several recordings joined together. Import them one at a time.',
     damaged: 'This file is damaged',
     upload_failed: "The upload didn't finish",
     expired: 'This result is no longer on the server',
@@ -175,7 +176,7 @@ export default {
     seePlans: 'See plans',
     manage: 'Manage subscription',
     terms:
-      'Renews automatically at this price unless you cancel in your store account at least 24 hours before. Monthly credits that you do not use expire.',
+      'Renews automatically at this price unless you cancel in your store account at least 24 hours before the period ends. Unused monthly credits expire.',
     noPrices: "Couldn't get prices from the store",
     restore: {
       action: 'Restore purchases',
@@ -211,7 +212,7 @@ export default {
     },
     lostPlan: {
       title: 'Bring back your plan',
-      detail: 'Restore it with its remaining credits. You will not be charged.',
+      detail: "Restore it with its remaining credits. You won't be charged.",
     },
   },
   credits: {
@@ -249,10 +250,10 @@ export default {
   consent: {
     title: 'Before you send',
     detail:
-      'To answer you, we send the text, photos and audio that you give a tool to this AI provider: {{providers}}.',
+      'To answer you, we send the text, photos and audio that you give a tool to AI models run by {{providers}}.',
     erased: 'Our server erases text once your phone has the result, and files a day later',
     mistakes: 'AI can be wrong, so check what matters',
-    withdraw: 'You can withdraw this in Settings',
+    withdraw: 'You can withdraw your consent in Settings',
     agree: 'Agree and continue',
   },
   report: {
@@ -289,7 +290,7 @@ export default {
     noMatch: { title: 'Nothing found', detail: 'Try another word, or another tool.' },
     deleteItem: {
       title: 'Delete this item?',
-      message: "It is only on this phone, so this can't be undone.",
+      message: "It's only on this phone, so this can't be undone.",
     },
     clearAll: {
       action: 'Clear all',
@@ -334,7 +335,7 @@ export default {
     failure: {
       question: 'What if a tool fails?',
       answer:
-        'Its credits come back by themselves, as they do when you cancel before any result. Credits lists every charge and refund.',
+        'Its credits come back by themselves, as they do when you cancel before any result. The Credits screen lists every charge and refund.',
     },
     newPhone: {
       question: 'How do I move to a new phone?',
@@ -522,6 +523,8 @@ export default {
     types: { essay: 'Essay', report: 'Report', letter: 'Letter' },
     words_one: '{{count, number}} word',
     words_other: '{{count, number}} words',
+    characters_one: '{{count, number}} character',
+    characters_other: '{{count, number}} characters',
     shorter: 'Shorter',
     longer: 'Longer',
     write: 'Write',
@@ -607,7 +610,6 @@ export default {
     },
   },
   markdown: {
-    copy: 'Copy',
     bullet: 'Bullet point',
     item: 'Item {{number}}',
     quote: 'Quotation',
@@ -647,9 +649,9 @@ export default {
     saving: 'Saving the recording',
     hint: 'You can lock the phone or leave this screen. Recording ends by itself after an hour.',
     title: 'Recording, {{when}}',
-    noSpace: 'Your phone is nearly out of space. Free some, then record.',
+    noSpace: 'Your phone is nearly out of space. Free some up, then record.',
   },
-  transcript: {
+  transcribe: {
     intro: {
       title: 'Turn speech into text',
       detail: 'Lectures, meetings and interviews, with timestamps and speakers.',
@@ -671,7 +673,6 @@ export default {
       title: 'Your credits cover this up to {{time}}',
       detail: 'The rest costs {{price}}, and you can do it later. No minute is paid for twice.',
     },
-    topUp: 'Add credits',
     endsAt: 'The transcript ends at {{time}}',
     speaker: 'Speaker {{number, number}}',
     playFromHere: 'Plays the recording from here',

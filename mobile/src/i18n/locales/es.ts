@@ -128,6 +128,7 @@ export default {
     unsupported_media: 'Este tipo de archivo no es compatible',
     format: 'Los archivos {{name}} no son compatibles',
     no_sound: 'Este archivo no tiene sonido',
+    joined: 'Este archivo parece unir varias grabaciones. Impórtalas de una en una.',
     damaged: 'Este archivo está dañado',
     upload_failed: 'No se terminó de subir',
     expired: 'Este resultado ya no está en el servidor',
@@ -258,7 +259,7 @@ export default {
   consent: {
     title: 'Antes de enviar',
     detail:
-      'Para responderte, enviamos el texto, las fotos y el audio que uses en una herramienta a este proveedor de IA: {{providers}}.',
+      'Para responderte, enviamos el texto, las fotos y el audio que uses en una herramienta a modelos de IA operados por {{providers}}.',
     erased:
       'Nuestro servidor borra el texto cuando tu teléfono recibe el resultado, y los archivos un día después',
     mistakes: 'La IA puede equivocarse: verifica lo importante',
@@ -535,6 +536,9 @@ export default {
     words_one: '{{count, number}} palabra',
     words_many: '{{count, number}} de palabras',
     words_other: '{{count, number}} palabras',
+    characters_one: '{{count, number}} carácter',
+    characters_many: '{{count, number}} de caracteres',
+    characters_other: '{{count, number}} caracteres',
     shorter: 'Más corto',
     longer: 'Más largo',
     write: 'Redactar',
@@ -622,7 +626,6 @@ export default {
     },
   },
   markdown: {
-    copy: 'Copiar',
     bullet: 'Viñeta',
     item: 'Elemento {{number}}',
     quote: 'Cita',
@@ -664,7 +667,7 @@ export default {
     title: 'Grabación del {{when}}',
     noSpace: 'A tu teléfono casi no le queda espacio. Libera un poco antes de grabar.',
   },
-  transcript: {
+  transcribe: {
     intro: {
       title: 'Convierte la voz en texto',
       detail: 'Clases, reuniones y entrevistas, con marcas de tiempo y hablantes.',
@@ -687,7 +690,6 @@ export default {
       detail:
         'El resto cuesta {{price}} y puedes hacerlo después. Ningún minuto se paga dos veces.',
     },
-    topUp: 'Añadir créditos',
     endsAt: 'La transcripción termina en {{time}}',
     speaker: 'Hablante {{number, number}}',
     playFromHere: 'Reproduce la grabación desde aquí',

@@ -131,6 +131,7 @@ export default {
     unsupported_media: 'Ce type de fichier n’est pas pris en charge',
     format: 'Les fichiers {{name}} ne sont pas pris en charge',
     no_sound: 'Ce fichier n’a pas de son',
+    joined: 'Ce fichier semble réunir plusieurs enregistrements. Importez-les un par un.',
     damaged: 'Ce fichier est endommagé',
     upload_failed: 'L’envoi n’a pas abouti',
     expired: 'Ce résultat n’est plus sur le serveur',
@@ -264,7 +265,7 @@ export default {
   consent: {
     title: 'Avant d’envoyer',
     detail:
-      'Pour vous répondre, nous transmettons les textes, photos et sons que vous confiez à un outil à ce fournisseur d’IA : {{providers}}.',
+      'Pour vous répondre, nous transmettons les textes, photos et sons que vous confiez à un outil à des modèles d’IA exploités par {{providers}}.',
     erased:
       'Notre serveur efface les textes dès que votre téléphone a le résultat, et les fichiers un jour plus tard',
     mistakes: 'L’IA peut se tromper : vérifiez ce qui compte',
@@ -538,6 +539,9 @@ export default {
     words_one: '{{count, number}} mot',
     words_many: '{{count, number}} de mots',
     words_other: '{{count, number}} mots',
+    characters_one: '{{count, number}} caractère',
+    characters_many: '{{count, number}} de caractères',
+    characters_other: '{{count, number}} caractères',
     shorter: 'Plus court',
     longer: 'Plus long',
     write: 'Rédiger',
@@ -622,7 +626,6 @@ export default {
     noSpace: { title: 'Votre téléphone est plein', detail: 'Libérez de l’espace, puis réessayez.' },
   },
   markdown: {
-    copy: 'Copier',
     bullet: 'Puce',
     item: 'Élément {{number}}',
     quote: 'Citation',
@@ -664,7 +667,7 @@ export default {
     title: 'Enregistrement du {{when}}',
     noSpace: 'Votre téléphone est presque plein. Libérez de l’espace avant d’enregistrer.',
   },
-  transcript: {
+  transcribe: {
     intro: {
       title: 'De la parole au texte',
       detail: 'Cours, réunions et entretiens, avec horodatage et intervenants.',
@@ -689,7 +692,6 @@ export default {
       title: 'Vos crédits suffisent jusqu’à {{time}}',
       detail: 'La suite coûte {{price}} et peut attendre. Aucune minute n’est payée deux fois.',
     },
-    topUp: 'Ajouter des crédits',
     endsAt: 'La transcription s’arrête à {{time}}',
     speaker: 'Personne {{number, number}}',
     playFromHere: 'Lit l’enregistrement à partir d’ici',

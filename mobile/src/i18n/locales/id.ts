@@ -119,6 +119,7 @@ export default {
     unsupported_media: 'Jenis file ini tidak didukung',
     format: 'File {{name}} tidak didukung',
     no_sound: 'File ini tidak berisi suara',
+    joined: 'File ini sepertinya gabungan beberapa rekaman. Impor satu per satu.',
     damaged: 'File ini rusak',
     upload_failed: 'Unggahan tidak selesai',
     expired: 'Hasil ini sudah tidak ada di server',
@@ -513,6 +514,7 @@ export default {
     type: 'Jenis',
     types: { essay: 'Esai', report: 'Laporan', letter: 'Surat' },
     words_other: '{{count, number}} kata',
+    characters_other: '{{count, number}} karakter',
     shorter: 'Lebih pendek',
     longer: 'Lebih panjang',
     write: 'Tulis',
@@ -599,7 +601,6 @@ export default {
     },
   },
   markdown: {
-    copy: 'Salin',
     bullet: 'Poin',
     item: 'Butir {{number}}',
     quote: 'Kutipan',
@@ -637,7 +638,7 @@ export default {
     title: 'Rekaman {{when}}',
     noSpace: 'Penyimpanan ponselmu hampir penuh. Kosongkan ruang dulu sebelum merekam.',
   },
-  transcript: {
+  transcribe: {
     intro: {
       title: 'Ubah suara jadi teks',
       detail: 'Kuliah, rapat, dan wawancara, lengkap dengan waktu dan pembicaranya.',
@@ -660,7 +661,6 @@ export default {
       detail:
         'Sisanya perlu {{price}} dan bisa dilanjutkan nanti. Tidak ada menit yang dibayar dua kali.',
     },
-    topUp: 'Tambah kredit',
     endsAt: 'Transkrip berakhir di {{time}}',
     speaker: 'Pembicara {{number, number}}',
     playFromHere: 'Memutar rekaman dari sini',

@@ -119,6 +119,7 @@ export default {
     unsupported_media: 'このファイル形式には対応していません',
     format: '{{name}}形式のファイルには対応していません',
     no_sound: 'このファイルには音声がありません',
+    joined: '複数の録音をつなげたファイルのようです。1つずつ読み込んでください。',
     damaged: 'このファイルは破損しています',
     upload_failed: 'アップロードを完了できませんでした',
     expired: 'この結果はサーバーに残っていません',
@@ -513,6 +514,7 @@ export default {
     type: '種類',
     types: { essay: '小論文', report: '報告書', letter: '手紙' },
     words_other: '{{count, number}}語',
+    characters_other: '{{count, number}}字',
     shorter: '短くする',
     longer: '長くする',
     write: '作成',
@@ -596,7 +598,6 @@ export default {
     },
   },
   markdown: {
-    copy: 'コピー',
     bullet: '箇条書き',
     item: '項目{{number}}',
     quote: '引用',
@@ -634,7 +635,7 @@ export default {
     title: '録音 {{when}}',
     noSpace: '端末の空き容量が残りわずかです。容量を確保してから録音してください。',
   },
-  transcript: {
+  transcribe: {
     intro: {
       title: '音声をテキストに',
       detail: '講義、会議、インタビューを、タイムスタンプと話者付きで文字にします。',
@@ -661,7 +662,6 @@ export default {
       detail:
         '残りは{{price}}で、あとから実行できます。同じ部分に二重に課金されることはありません。',
     },
-    topUp: 'クレジットを追加',
     endsAt: '文字起こしは{{time}}までです',
     speaker: '話者{{number, number}}',
     playFromHere: 'ここから録音を再生します',

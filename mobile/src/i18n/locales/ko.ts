@@ -117,6 +117,7 @@ export default {
     unsupported_media: '지원하지 않는 파일 형식이에요',
     format: '{{name}} 파일은 지원하지 않아요',
     no_sound: '소리가 없는 파일이에요',
+    joined: '여러 녹음을 이어 붙인 파일 같아요. 하나씩 가져와 주세요.',
     damaged: '손상된 파일이에요',
     upload_failed: '업로드를 완료하지 못했어요',
     expired: '이 결과는 더 이상 서버에 없어요',
@@ -515,6 +516,7 @@ export default {
     type: '종류',
     types: { essay: '에세이', report: '보고서', letter: '편지' },
     words_other: '{{count, number}}단어',
+    characters_other: '{{count, number}}자',
     shorter: '더 짧게',
     longer: '더 길게',
     write: '작성',
@@ -595,7 +597,6 @@ export default {
     noSpace: { title: '저장 공간이 부족해요', detail: '공간을 확보한 뒤 다시 시도해 주세요.' },
   },
   markdown: {
-    copy: '복사',
     bullet: '글머리 기호',
     item: '항목 {{number}}',
     quote: '인용',
@@ -633,7 +634,7 @@ export default {
     title: '녹음 {{when}}',
     noSpace: '저장 공간이 거의 없어요. 공간을 확보한 뒤 녹음해 주세요.',
   },
-  transcript: {
+  transcribe: {
     intro: { title: '음성을 텍스트로', detail: '강의, 회의, 인터뷰를 시간과 화자별로 정리해요.' },
     points: {
       record: '휴대폰이 잠겨 있어도 최대 1시간 녹음',
@@ -652,7 +653,6 @@ export default {
       title: '남은 크레딧으로 {{time}} 지점까지 변환할 수 있어요',
       detail: '나머지({{price}})는 나중에 변환해도 돼요. 같은 구간이 두 번 차감되지는 않아요.',
     },
-    topUp: '크레딧 충전',
     endsAt: '{{time}} 지점까지 변환됐어요',
     speaker: '화자 {{number, number}}',
     playFromHere: '여기부터 녹음을 재생해요',

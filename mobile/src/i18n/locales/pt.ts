@@ -130,6 +130,7 @@ export default {
     unsupported_media: 'Este tipo de arquivo não é compatível',
     format: 'Arquivos {{name}} não são compatíveis',
     no_sound: 'Este arquivo não tem som',
+    joined: 'Este arquivo parece juntar várias gravações. Importe uma de cada vez.',
     damaged: 'Este arquivo está corrompido',
     upload_failed: 'O envio não foi concluído',
     expired: 'Este resultado não está mais no servidor',
@@ -259,7 +260,7 @@ export default {
   consent: {
     title: 'Antes de enviar',
     detail:
-      'Para responder, enviamos os textos, as fotos e os áudios que você usa em uma ferramenta a este provedor de IA: {{providers}}.',
+      'Para responder, enviamos os textos, as fotos e os áudios que você usa em uma ferramenta a modelos de IA operados por {{providers}}.',
     erased:
       'Nosso servidor apaga os textos assim que o celular recebe o resultado, e os arquivos um dia depois',
     mistakes: 'A IA pode errar, então confira o que for importante',
@@ -532,6 +533,10 @@ export default {
     words_one: '{{count, number}} palavra',
     words_many: '{{count, number}} de palavras',
     words_other: '{{count, number}} palavras',
+    characters_zero: '{{count, number}} caracteres',
+    characters_one: '{{count, number}} caractere',
+    characters_many: '{{count, number}} de caracteres',
+    characters_other: '{{count, number}} caracteres',
     shorter: 'Mais curto',
     longer: 'Mais longo',
     write: 'Escrever',
@@ -616,7 +621,6 @@ export default {
     noSpace: { title: 'Seu celular está sem espaço', detail: 'Libere espaço e tente de novo.' },
   },
   markdown: {
-    copy: 'Copiar',
     bullet: 'Marcador',
     item: 'Item {{number}}',
     quote: 'Citação',
@@ -654,7 +658,7 @@ export default {
     title: 'Gravação de {{when}}',
     noSpace: 'Seu celular está quase sem espaço. Libere um pouco antes de gravar.',
   },
-  transcript: {
+  transcribe: {
     intro: {
       title: 'Transforme fala em texto',
       detail: 'Aulas, reuniões e entrevistas, com quem falou e quando.',
@@ -677,7 +681,6 @@ export default {
       detail:
         'O resto custa {{price}} e pode ficar para depois. Nenhum minuto é cobrado duas vezes.',
     },
-    topUp: 'Adicionar créditos',
     endsAt: 'A transcrição termina em {{time}}',
     speaker: 'Pessoa {{number, number}}',
     playFromHere: 'Reproduz a gravação a partir daqui',

@@ -123,6 +123,7 @@ export default {
     unsupported_media: 'Bu dosya türü desteklenmiyor',
     format: '{{name}} dosyaları desteklenmiyor',
     no_sound: 'Bu dosyada ses yok',
+    joined: 'Bu dosya, birleştirilmiş birkaç kayıttan oluşuyor gibi. Kayıtları tek tek seç.',
     damaged: 'Bu dosya bozuk',
     upload_failed: 'Yükleme tamamlanamadı',
     expired: 'Bu sonuç artık sunucuda yok',
@@ -251,7 +252,7 @@ export default {
   consent: {
     title: 'Göndermeden önce',
     detail:
-      'Sana yanıt verebilmek için araçlara verdiğin metin, fotoğraf ve sesleri şu yapay zekâ sağlayıcısına göndeririz: {{providers}}.',
+      'Sana yanıt verebilmek için araçlara verdiğin metin, fotoğraf ve sesleri {{providers}} tarafından işletilen yapay zekâ modellerine göndeririz.',
     erased: 'Sunucumuz metinleri sonuç telefonuna ulaşınca, dosyaları ise bir gün sonra siler',
     mistakes: 'Yapay zekâ yanılabilir, önemli bilgileri kontrol et',
     withdraw: 'Onayını Ayarlar’dan geri çekebilirsin',
@@ -521,6 +522,8 @@ export default {
     types: { essay: 'Deneme', report: 'Rapor', letter: 'Mektup' },
     words_one: '{{count, number}} kelime',
     words_other: '{{count, number}} kelime',
+    characters_one: '{{count, number}} karakter',
+    characters_other: '{{count, number}} karakter',
     shorter: 'Daha kısa',
     longer: 'Daha uzun',
     write: 'Yaz',
@@ -603,7 +606,6 @@ export default {
     noSpace: { title: 'Telefonunda yer kalmadı', detail: 'Biraz yer açıp tekrar dene.' },
   },
   markdown: {
-    copy: 'Kopyala',
     bullet: 'Madde işareti',
     item: 'Madde {{number}}',
     quote: 'Alıntı',
@@ -641,7 +643,7 @@ export default {
     title: 'Kayıt, {{when}}',
     noSpace: 'Telefonunda çok az yer kaldı. Kayıttan önce biraz yer aç.',
   },
-  transcript: {
+  transcribe: {
     intro: {
       title: 'Konuşmayı yazıya dök',
       detail: 'Dersler, toplantılar ve röportajlar; zaman damgaları ve konuşmacılarıyla.',
@@ -664,7 +666,6 @@ export default {
       detail:
         'Kalanı {{price}} tutuyor, sonra da yapabilirsin. Hiçbir dakika için iki kez ödemezsin.',
     },
-    topUp: 'Kredi yükle',
     endsAt: 'Döküm {{time}} anında bitiyor',
     speaker: 'Konuşmacı {{number, number}}',
     playFromHere: 'Kaydı buradan oynatır',

@@ -4,6 +4,7 @@ import type { Sql } from '../../storage/database.ts';
 import { getItem, saveItem, setSearchText, type Item } from '../../storage/items.ts';
 import type { ToolHandler } from '../tool-handler.ts';
 import { markdownOf, sectionsOf, type DocumentSection } from './document-sections.ts';
+import { OUTLINE_DRAFT } from './outline-draft.ts';
 
 export type Inputs = Pick<ToolInputs, 'research' | 'slides' | 'document'>;
 
@@ -27,7 +28,19 @@ export const researchHandler: ToolHandler<'research', Inputs['research']> = {
 export const slidesHandler: ToolHandler<'slides', Inputs['slides']> = {
   follow: 'stream',
   serverInput: ({ input }) => input,
-  // An outline is a draft, which the Slides screen takes from its job.
+  // There is one outline at a time, so an earlier one leaves Home.
+  async started(sql, { id }) {
+    await sql`
+      UPDATE jobs SET seenAt = ${new Date().toISOString()}
+      WHERE seenAt IS NULL AND screen IS NOT NULL
+        AND tool = 'slides' AND input ->> 'step' = 'outline' AND id != ${id}`;
+  },
+  async updateDraft(values, { id, input }, { slides }) {
+    if (values.get(OUTLINE_DRAFT).jobId !== id) return;
+    const outline =
+      input.step === 'outline' ? slides.map(({ title, bullets }) => ({ title, bullets })) : null;
+    await values.set(OUTLINE_DRAFT, { outline, jobId: id });
+  },
   async save(sql, { id: jobId, itemId: id, input }, deck) {
     if (input.step === 'deck') await saveDeck(sql, { id, jobId }, deck);
   },
@@ -40,12 +53,17 @@ export const documentHandler: ToolHandler<'document', Inputs['document']> = {
     saveDocument(sql, { id, jobId }, sectionsOf(text)),
 };
 
+export function wordsOfDeck({ slides }: Deck): string {
+  return slides
+    .map(({ title, bullets, notes }) => [title, ...bullets, notes].filter(Boolean).join('\n'))
+    .join('\n\n');
+}
+
 export async function saveDeck(sql: Sql, { id, jobId }: ItemKey, deck: Deck): Promise<void> {
   const [title = '', ...others] = deck.slides.map((slide) => slide.title);
   const preview = others.filter(Boolean).join(' · ');
   await saveItem(sql, { id, jobId, tool: 'slides', title, preview, content: deck });
-  const lines = deck.slides.flatMap((slide) => [slide.title, ...slide.bullets, slide.notes]);
-  await setSearchText(sql, id, 'deck', lines.join('\n'));
+  await setSearchText(sql, id, 'deck', wordsOfDeck(deck));
 }
 
 export async function saveDocument(

@@ -10,7 +10,7 @@ export function markdownLabels(t: TFunction): Labels {
   const quote = t('markdown.quote');
   return {
     selectionMenuConfig: {
-      copy: { label: t('markdown.copy') },
+      copy: { label: t('common.copy') },
       // It would copy the rewritten source, not what the model wrote.
       copyAsMarkdown: { enabled: false },
     },

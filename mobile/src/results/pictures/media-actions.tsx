@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDevice } from '../../device/device.ts';
 import { safeFileName } from '../../exports/file-name.ts';
-import { SCRATCH_FOLDER } from '../../storage/folders.ts';
+import { extensionOf, SCRATCH_FOLDER } from '../../storage/folders.ts';
 import { Button } from '../../ui/button.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -25,8 +25,7 @@ export function MediaActions({ made, children }: { made: MadeFile; children?: Re
   /** Named after its prompt. The job's id keeps two results of one prompt apart. */
   async function namedCopy(): Promise<string> {
     const title = safeFileName(made.input.prompt) || t(`tools.${made.tool}`);
-    const extension = made.path.slice(made.path.lastIndexOf('.'));
-    const path = `${SCRATCH_FOLDER}/${title} ${made.id.slice(0, 6)}${extension}`;
+    const path = `${SCRATCH_FOLDER}/${title} ${made.id.slice(0, 6)}${extensionOf(made.path)}`;
     await files.copyIn(files.uri(made.path), path);
     return files.uri(path);
   }

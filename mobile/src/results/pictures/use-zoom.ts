@@ -17,7 +17,7 @@ export function useZoom(picture: Size, screen: Size) {
   function zoomedAt(factor: number, x: number, y: number) {
     'worklet';
     const focus = { x: x - screen.width / 2, y: y - screen.height / 2 };
-    return { ...keptInView(zoomedBy(zoom.get(), factor, focus), picture, screen) };
+    return keptInView(zoomedBy(zoom.get(), factor, focus), picture, screen);
   }
 
   const pinch = usePinchGesture({
@@ -33,7 +33,10 @@ export function useZoom(picture: Size, screen: Size) {
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
     maxDistance: 24,
-    onActivate: ({ x, y }) => zoom.set(withTiming(zoomedAt(zoom.get().scale > 1 ? 0 : STEP, x, y))),
+    onActivate: ({ x, y }) => {
+      const isZoomed = zoom.get().scale > 1;
+      zoom.set(withTiming(isZoomed ? UNZOOMED : zoomedAt(STEP, x, y)));
+    },
   });
 
   const stepBy = (factor: number) =>

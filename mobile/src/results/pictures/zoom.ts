@@ -1,14 +1,9 @@
+import { clamp } from 'react-native-reanimated';
 import type { Size } from '../../device/redraw-photo.ts';
 
 /** Measured from the middle of the screen. */
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Zoom extends Point {
-  scale: number;
-}
+type Point = Record<'x' | 'y', number>;
+type Zoom = Point & { scale: number };
 
 export const UNZOOMED: Zoom = { scale: 1, x: 0, y: 0 };
 const MAX_SCALE = 8;
@@ -16,7 +11,7 @@ const MAX_SCALE = 8;
 /** Keeps whatever is under the focus where it is. */
 export function zoomedBy(zoom: Zoom, factor: number, focus: Point): Zoom {
   'worklet';
-  const scale = Math.min(MAX_SCALE, Math.max(1, zoom.scale * factor));
+  const scale = clamp(zoom.scale * factor, 1, MAX_SCALE);
   const change = scale / zoom.scale;
   return {
     scale,
@@ -30,9 +25,5 @@ export function keptInView({ scale, x, y }: Zoom, picture: Size, screen: Size): 
   'worklet';
   const slackX = Math.max(0, picture.width * scale - screen.width) / 2;
   const slackY = Math.max(0, picture.height * scale - screen.height) / 2;
-  return {
-    scale,
-    x: Math.min(slackX, Math.max(-slackX, x)),
-    y: Math.min(slackY, Math.max(-slackY, y)),
-  };
+  return { scale, x: clamp(x, -slackX, slackX), y: clamp(y, -slackY, slackY) };
 }

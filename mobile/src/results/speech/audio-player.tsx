@@ -1,4 +1,4 @@
-import { Stack, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useCallback, useEffect, useState } from 'react';
@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useDevice } from '../../device/device.ts';
 import { Card } from '../../ui/card.tsx';
 import { UNMIRRORED } from '../../ui/direction.ts';
+import { EdgeSwipeOnly } from '../../ui/edge-swipe-only.tsx';
 import { space } from '../../ui/theme.ts';
 import { RoundButton } from './round-button.tsx';
 import { SeekBar } from './seek-bar.tsx';
@@ -20,9 +21,6 @@ interface AudioPlayerProps {
   seconds?: number;
   onSeek?: (seconds: number) => void;
 }
-
-// iOS would take a drag of the seek bar for a swipe back.
-const EDGE_SWIPE_ONLY = <Stack.Screen options={{ fullScreenGestureEnabled: false }} />;
 
 export const fileTrack = (path: string, title: string) => ({ id: path, title, paths: [path] });
 
@@ -38,7 +36,8 @@ export function AudioPlayer({ path, title, seconds = 0, onSeek }: AudioPlayerPro
   useEffect(() => () => player.stop(path), [player, path]);
 
   async function start() {
-    if (await play(fileTrack(path, title), playback ? undefined : startAt)) setStartAt(0);
+    await play(fileTrack(path, title), playback ? undefined : startAt);
+    setStartAt(0);
   }
 
   function seek(position: number) {
@@ -49,7 +48,7 @@ export function AudioPlayer({ path, title, seconds = 0, onSeek }: AudioPlayerPro
 
   return (
     <Card style={[UNMIRRORED, styles.card]}>
-      {EDGE_SWIPE_ONLY}
+      <EdgeSwipeOnly />
       {playback?.playing ? (
         <RoundButton icon={Pause} label={t('audio.pause')} onPress={() => player.pause(path)} />
       ) : (

@@ -1,4 +1,5 @@
 import { COSTS, startedMinutes } from '@multitool/contract';
+import { useKeepAwake } from 'expo-keep-awake';
 import Mic from 'lucide-react-native/icons/mic';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { SpendButton, SpendIconButton } from '../../account/spend-button.tsx';
 import { useConnection } from '../../account/use-account.ts';
 import { useFormat } from '../../i18n/format.ts';
+import type { Said } from '../../jobs/tools/dictation-draft.ts';
 import { useJobTracker } from '../../jobs/tracker.ts';
 import { Button } from '../../ui/button.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
@@ -14,7 +16,6 @@ import { space } from '../../ui/theme.ts';
 import { JobOutcome } from '../job-outcome.tsx';
 import { StageLine } from '../job-progress.tsx';
 import { PermissionNotice } from '../permission.tsx';
-import type { Sound } from './keep-aac.ts';
 import { LevelMeter } from './level-meter.tsx';
 import { TakeTime } from './take-time.tsx';
 import { MAX_MINUTES } from './takes.ts';
@@ -46,7 +47,7 @@ export function DictationPanel({ dictation }: DictationProps) {
   if (denied) return <PermissionNotice permission="microphone" />;
   if (listening) return <Listening dictation={dictation} />;
   if (!said || job === undefined || job?.result?.output) return null;
-  if (!job || job.result) return <Unsent dictation={dictation} sound={said} />;
+  if (!job || job.result) return <Unsent dictation={dictation} said={said} />;
   return (
     <View style={styles.row}>
       <IconButton icon={X} label={t('common.cancel')} onPress={() => tracker.cancel(job.id)} />
@@ -58,6 +59,7 @@ export function DictationPanel({ dictation }: DictationProps) {
 }
 
 function Listening({ dictation }: DictationProps) {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { t } = useTranslation();
   const online = useConnection() === 'online';
   const minutes = useTake((take) => startedMinutes(take?.seconds ?? 0));
@@ -82,7 +84,7 @@ function Listening({ dictation }: DictationProps) {
   );
 }
 
-function Unsent({ dictation, sound: { seconds } }: DictationProps & { sound: Sound }) {
+function Unsent({ dictation, said: { seconds } }: DictationProps & { said: Said }) {
   const { t } = useTranslation();
   const format = useFormat();
   const result = dictation.job?.result;

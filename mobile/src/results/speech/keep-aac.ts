@@ -18,30 +18,17 @@ export async function keepAac(
   const bare = { path: `${folder}/sound.aac`, seconds: null };
   if (files.exists(bare.path)) return bare;
   if (!files.exists(source) || files.size(source) === 0) return null;
+  const path = `${folder}/sound.m4a`;
   try {
-    const path = `${folder}/sound.m4a`;
+    const { toM4a } = await import('./to-m4a.ts');
     const { bytes, seconds } = await toM4a(await files.read(source));
     await files.write(path, bytes);
     return { path, seconds };
   } catch (error) {
-    // Moving needs no free space, and the server takes the stream as it is.
     reportError(error);
+    files.remove(path);
+    // Moving needs no free space, and the server takes the stream as it is.
     await files.moveIn(files.uri(source), bare.path);
     return bare;
   }
-}
-
-async function toM4a(aac: Uint8Array) {
-  const { ADTS, BufferSource, BufferTarget, Conversion, Input, Mp4OutputFormat, Output } =
-    await import('mediabunny');
-  const input = new Input({ source: new BufferSource(aac), formats: [ADTS] });
-  const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
-  const conversion = await Conversion.init({ input, output, copy: { mode: 'forced' } });
-  // A minute of sound at a time, so that the screen answers while an hour is converted.
-  for (let until = 60; conversion.state !== 'done'; until += 60) {
-    await conversion.execute({ until });
-    await new Promise((resume) => setTimeout(resume, 0));
-  }
-  if (!output.target.buffer) throw new Error('The recording could not be converted');
-  return { bytes: new Uint8Array(output.target.buffer), seconds: await input.computeDuration() };
 }

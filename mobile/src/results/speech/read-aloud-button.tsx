@@ -13,18 +13,18 @@ import { useStorage } from '../../storage/storage.ts';
 import { useLocalQuery } from '../../storage/use-local-query.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { partsOf, readingTrackId } from './reading.ts';
-import { useIsPlaying, usePlay, useTellIfBusy } from './use-audio.ts';
+import { useAudioGate, useIsPlaying, usePlay } from './use-audio.ts';
 
 const TITLE_CHARACTERS = 80;
 
 /** Reads an item's Markdown aloud. The sound is kept with the item, so the same text is paid for once. */
 export function ReadAloudButton({ itemId, text }: { itemId: string; text: string }) {
   const { t } = useTranslation();
-  const { player, recorder } = useDevice().audio;
+  const { player } = useDevice().audio;
   const { values, files } = useStorage();
   const startJob = useStartJob();
   const play = usePlay();
-  const tellIfBusy = useTellIfBusy();
+  const isAudioFree = useAudioGate();
   const spoken = useMemo(() => spokenText(text), [text]);
   const credits = readAloudCost(spoken);
   const job = useLocalQuery(['reading', itemId, text], (sql) => readingOf(sql, itemId, text));
@@ -38,7 +38,7 @@ export function ReadAloudButton({ itemId, text }: { itemId: string; text: string
   }
 
   async function buy() {
-    if (!tellIfBusy(recorder.getState() === null)) return;
+    if (!isAudioFree()) return;
     const input = { text, voice: values.get(VOICE) };
     const started = await startJob({ tool: 'tts', input, itemId, screen: null }, credits);
     if (!started) return;

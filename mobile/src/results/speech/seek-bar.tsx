@@ -5,9 +5,9 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useFormat } from '../../i18n/format.ts';
+import { adjustable } from '../../ui/adjustable.ts';
 import { Text } from '../../ui/text.tsx';
 import { radius, space, TOUCH_TARGET, useTheme } from '../../ui/theme.ts';
-import { adjustable } from '../pictures/adjustable.ts';
 
 const STEPS = 20;
 const SHORTEST_STEP_SECONDS = 5;

@@ -1,11 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 import { goBack, goTo, newUser, subscriber, tap } from '../../../test/app.tsx';
 import { exchange, inChat } from '../../../test/chatting.ts';
 import { fakeAudio } from '../../../test/fake-audio.ts';
-import { recording } from '../../../test/transcribing.ts';
+import { button, dictating, recording } from '../../../test/transcribing.ts';
 import { VOICE } from '../../storage/settings.ts';
 
-const button = (name) => screen.findByRole('button', { name });
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 describe('read aloud', () => {
   /** Has an answer read aloud, up to the sound of its first part. */
@@ -20,7 +21,7 @@ describe('read aloud', () => {
     return { app, job, speaker };
   }
 
-  test('starts with the first part, and goes on to each that follows', async () => {
+  test('goes on to each part as it arrives', async () => {
     const { job, speaker } = await reading();
 
     speaker.finish();
@@ -71,12 +72,19 @@ describe('read aloud', () => {
     await waitFor(() => expect(speaker.path).toMatch(/part-1\.wav$/));
   });
 
-  test('that fails midway says so, is refunded, and has its price again', async () => {
+  test('that fails midway says that it was refunded', async () => {
     const { job } = await reading();
 
     job.fail();
 
     expect(await screen.findByText('Incomplete · 1 credit refunded')).toBeOnTheScreen();
+  });
+
+  test('that fails midway can be bought again', async () => {
+    const { job } = await reading();
+
+    job.fail();
+
     expect(await button('Read aloud · 1 credit')).toBeOnTheScreen();
   });
 
@@ -96,23 +104,23 @@ describe('dictation', () => {
   const SAID = { segments: [{ start: 0, end: 2, speaker: 1, text: 'Why is the sky blue?' }] };
   const typed = () => screen.findByDisplayValue('Why is the sky blue?');
 
-  async function dictating(seconds = 5) {
-    const app = await subscriber();
-    app.backend.uploadKind = { kind: 'audio', durationSeconds: seconds };
-    await app.open();
-    await tap('Dictate a question');
-    await screen.findByLabelText('Listening');
-    await app.device.audio.microphone.hear(seconds);
+  async function dictated() {
+    const app = await dictating();
+    await tap('Done · 1 credit');
+    (await app.nextJob()).succeed(SAID);
     return app;
   }
 
-  test('puts what was said into the input, and nothing into History', async () => {
-    const app = await dictating();
-
-    await tap('Done · 1 credit');
-    (await app.nextJob()).succeed(SAID);
+  test('puts what was said into the input', async () => {
+    await dictated();
 
     expect(await typed()).toBeOnTheScreen();
+  });
+
+  test('leaves nothing behind but its text', async () => {
+    const app = await dictated();
+    await typed();
+
     expect(await app.query((sql) => sql`SELECT id FROM items`)).toEqual([]);
     expect(app.device.files.paths()).toEqual([]);
   });
@@ -142,14 +150,38 @@ describe('dictation', () => {
     expect(await typed()).toBeOnTheScreen();
   });
 
-  test('stops listening when the user leaves, and is kept', async () => {
-    const app = await dictating();
+  test('stops listening when the user leaves', async () => {
+    const { microphone } = (await dictating()).device.audio;
+
+    await goBack();
+
+    await waitFor(() => expect(microphone.isOpen).toBe(false));
+  });
+
+  test('is kept when the user leaves', async () => {
+    await dictating();
 
     await goBack();
     await goTo('/chat');
 
     expect(await button('Insert · 1 credit')).toBeOnTheScreen();
-    expect(app.device.audio.microphone.isOpen).toBe(false);
+  });
+
+  test('does not listen to a user who left while the microphone was opening', async () => {
+    const { audio } = (await inChat()).device;
+    const wake = audio.wakeSlowly();
+    await tap('Dictate · 1 credit');
+    await goBack();
+
+    await act(wake);
+
+    await waitFor(() => expect(audio.microphone.isOpen).toBe(false));
+  });
+
+  test('keeps the screen awake, since a locked phone would stop listening', async () => {
+    await dictating();
+
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   test('survives the app being killed mid-sentence', async () => {
@@ -164,19 +196,37 @@ describe('dictation', () => {
     expect(await button('Insert · 1 credit')).toBeOnTheScreen();
   });
 
-  test('whose text arrives after the user has left waits on Home, also over a relaunch', async () => {
-    const app = await dictating();
-    await tap('Done · 1 credit');
-    const job = await app.nextJob();
-    await goBack();
-    job.succeed(SAID);
-    await waitFor(() => expect(job.received).toBe(true));
-    await app.kill();
-    await app.open();
+  describe('whose text arrives after the user has left', () => {
+    async function readyOnHome() {
+      const app = await dictating();
+      await tap('Done · 1 credit');
+      const job = await app.nextJob();
+      await goBack();
+      job.succeed(SAID);
+      await waitFor(() => expect(job.received).toBe(true));
+      return app;
+    }
 
-    await tap('Transcribe: Ready');
+    test('waits on Home, also over a relaunch', async () => {
+      const app = await readyOnHome();
+      await app.kill();
+      await app.open();
 
-    expect(await typed()).toBeOnTheScreen();
+      await tap('Transcribe: Ready');
+
+      expect(await typed()).toBeOnTheScreen();
+    });
+
+    test('is not paid for again if its row on Home is closed', async () => {
+      const app = await readyOnHome();
+      await tap('Close');
+      await waitFor(() => expect(screen.queryByText('Transcribe: Ready')).toBeNull());
+
+      await app.kill();
+      await app.open('/chat');
+
+      expect(await typed()).toBeOnTheScreen();
+    });
   });
 
   test('meets the paywall before anything is said', async () => {

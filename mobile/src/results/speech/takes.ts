@@ -2,11 +2,11 @@ import { LIMITS } from '@multitool/contract';
 import type { Take } from '../../device/audio/recorder.ts';
 import type { Device } from '../../device/device.ts';
 import { deleteItem } from '../../jobs/delete-history.ts';
+import { DICTATION } from '../../jobs/tools/dictation-draft.ts';
 import { itemFolder } from '../../storage/folders.ts';
 import { getItem, saveItem } from '../../storage/items.ts';
 import type { Kept } from '../../storage/kept-values.ts';
 import type { Storage } from '../../storage/storage.ts';
-import { DICTATION } from './dictation-draft.ts';
 import { keepAac, type Sound } from './keep-aac.ts';
 
 export const MAX_MINUTES = { recording: LIMITS.recordingMinutes, dictation: 10 };
@@ -23,13 +23,12 @@ export async function startTake(
   storage: Storage,
   { id, use }: Omit<Take, 'path'>,
 ): Promise<{ saved: Promise<void> } | null> {
-  const started = await device.audio.recorder.start({ id, use }, MAX_MINUTES[use]);
-  if (!started) return null;
-  const { take, ended } = started;
-  const listed = storage.values.set(UNSAVED_TAKES, [...storage.values.get(UNSAVED_TAKES), take]);
-  const saved = Promise.allSettled([listed]).then(async () =>
-    saveTake(device, storage, { ...take, seconds: await ended }),
-  );
+  const { recorder } = device.audio;
+  const take = await recorder.start({ id, use }, MAX_MINUTES[use]);
+  if (!take) return null;
+  const { values } = storage;
+  values.set(UNSAVED_TAKES, [...values.get(UNSAVED_TAKES), take]).catch(device.reportError);
+  const saved = recorder.ended().then((seconds) => saveTake(device, storage, { ...take, seconds }));
   return { saved };
 }
 
@@ -42,8 +41,10 @@ export async function recoverTakes(device: Device, storage: Storage): Promise<vo
     if (!takes.some((take) => take.path === path)) storage.files.remove(path);
   }
   for (const take of takes) {
-    if (take.id !== recorder.getState()?.id)
-      await saveTake(device, storage, { ...take, seconds: null });
+    // Android keeps recording when the app is swiped away, and then launches its screens anew.
+    const isRunning = take.id === recorder.getState()?.id;
+    const seconds = isRunning ? await recorder.ended() : null;
+    await saveTake(device, storage, { ...take, seconds });
   }
 }
 

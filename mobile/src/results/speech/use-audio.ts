@@ -6,26 +6,29 @@ import type { Recorder } from '../../device/audio/recorder.ts';
 import { useDevice } from '../../device/device.ts';
 import { useToast } from '../../ui/toast.tsx';
 
-/** Gives a function that passes an answer on, and tells the user if it is "the microphone is in use". */
-export function useTellIfBusy(): <Answer>(answer: Answer) => Answer {
+/** Gives the check to make before playing or recording. It tells the user why when it is false. */
+export function useAudioGate(): () => boolean {
   const { t } = useTranslation();
+  const { isBusy } = useDevice().audio;
   const toast = useToast();
-  return (answer) => {
-    if (!answer) toast(t('audio.busy'));
-    return answer;
+  return () => {
+    if (isBusy()) toast(t('audio.busy'));
+    return !isBusy();
   };
 }
 
 export function useAudioClaim(): Audio['claim'] {
   const { claim } = useDevice().audio;
-  const tellIfBusy = useTellIfBusy();
-  return async (use, onLost) => tellIfBusy(await claim(use, onLost));
+  const isAudioFree = useAudioGate();
+  return async (use, onLost) => (isAudioFree() ? claim(use, onLost) : null);
 }
 
 export function usePlay(): Player['play'] {
   const { player } = useDevice().audio;
-  const tellIfBusy = useTellIfBusy();
-  return async (track, fromSeconds) => tellIfBusy(await player.play(track, fromSeconds));
+  const isAudioFree = useAudioGate();
+  return async (track, fromSeconds) => {
+    if (isAudioFree()) await player.play(track, fromSeconds);
+  };
 }
 
 /** One fact about what is playing. Only a change in that fact renders again. */

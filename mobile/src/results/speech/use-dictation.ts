@@ -1,11 +1,12 @@
 import { COSTS } from '@multitool/contract';
 import { randomUUID } from 'expo-crypto';
-import { useFocusEffect, useIsFocused } from 'expo-router';
+import { useFocusEffect, useIsFocused, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useSpendGate } from '../../account/use-spend-gate.ts';
 import { useDevice } from '../../device/device.ts';
 import { jobsOfItem } from '../../jobs/job-rows.ts';
+import { DICTATION } from '../../jobs/tools/dictation-draft.ts';
 import { wordsOf } from '../../jobs/tools/transcript.ts';
 import { useMarkSeen } from '../../jobs/use-job.ts';
 import { useStartJob } from '../../jobs/use-start-job.ts';
@@ -14,9 +15,8 @@ import { useStorage } from '../../storage/storage.ts';
 import { useLocalQuery } from '../../storage/use-local-query.ts';
 import { useAttempt } from '../../ui/use-attempt.ts';
 import { usePermission } from '../permission.tsx';
-import { DICTATION } from './dictation-draft.ts';
 import { startTake } from './takes.ts';
-import { useTake, useTellIfBusy } from './use-audio.ts';
+import { useAudioGate, useTake } from './use-audio.ts';
 
 /** Home links here if the text arrives after the user has left the chat. */
 const SCREEN = '/chat?begin=typing';
@@ -35,7 +35,8 @@ export function useDictation({ onText, autoStart }: DictationOptions) {
   const microphone = usePermission('microphone');
   const passGate = useSpendGate();
   const startJob = useStartJob();
-  const tellIfBusy = useTellIfBusy();
+  const isAudioFree = useAudioGate();
+  const navigation = useNavigation();
   const attempt = useAttempt();
   const listening = useTake((take) => take?.use === 'dictation');
   const [{ said }] = useDraft(DICTATION);
@@ -45,10 +46,12 @@ export function useDictation({ onText, autoStart }: DictationOptions) {
   const saving = useRef<Promise<void>>(undefined);
 
   async function start() {
+    if (!isAudioFree()) return;
     Keyboard.dismiss();
     if (!(await passGate(COSTS.transcribePerMinute)) || !(await microphone.request())) return;
     const take = await startTake(device, storage, { id: randomUUID(), use: 'dictation' });
-    if (tellIfBusy(take)) saving.current = take?.saved;
+    if (take) saving.current = take.saved;
+    if (!navigation.isFocused()) await discard();
   }
 
   const stop = useCallback(async () => {
@@ -60,7 +63,7 @@ export function useDictation({ onText, autoStart }: DictationOptions) {
     await stop();
     const sound = storage.values.get(DICTATION).said;
     if (!sound) return;
-    const input = { path: sound.path, fromMinute: 0, minutes };
+    const input = { path: sound.path, fromMinute: 0, minutes, voices: [] };
     const credits = minutes * COSTS.transcribePerMinute;
     await startJob({ tool: 'transcribe', input, itemId: sound.id, screen: SCREEN }, credits);
   }

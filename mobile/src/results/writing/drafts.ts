@@ -1,4 +1,4 @@
-import type { DocumentType, OutlineSlide, Tone } from '@multitool/contract';
+import type { DocumentType, Tone } from '@multitool/contract';
 import { draft } from '../../storage/drafts.ts';
 
 export interface Notes {
@@ -20,12 +20,3 @@ export const SLIDES_DRAFT = draft<Notes & { tone: Tone; slideCount: number }>('s
   tone: 'professional',
   slideCount: 8,
 });
-
-interface OutlineDraft {
-  /** Null before there is an outline, and once it has become a deck. */
-  outline: OutlineSlide[] | null;
-  /** The last job that was taken in, so that seeing it again does not undo the user's edits. */
-  jobId: string | null;
-}
-
-export const OUTLINE_DRAFT = draft<OutlineDraft>('outline', { outline: null, jobId: null });

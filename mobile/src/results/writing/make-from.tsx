@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device.ts';
+import { OUTLINE_DRAFT } from '../../jobs/tools/outline-draft.ts';
 import { useDraftUpdate } from '../../storage/drafts.ts';
 import { useStorage } from '../../storage/storage.ts';
 import { Button } from '../../ui/button.tsx';
 import { TOOL_LOOK } from '../../ui/tool-look.ts';
 import { ButtonRow } from './button-row.tsx';
-import { DOCUMENT_DRAFT, OUTLINE_DRAFT, SLIDES_DRAFT, type Notes } from './drafts.ts';
+import { DOCUMENT_DRAFT, SLIDES_DRAFT, type Notes } from './drafts.ts';
 import { formRoute } from './use-current-job.ts';
 
 const TARGETS = {

@@ -12,8 +12,8 @@ const now = () => new Date().toISOString();
 
 /** The job that fills a tool's screen, until `startNew` puts it aside and brings back the form. */
 export function useCurrentJob<Name extends WritingTool>(tool: Name) {
-  const { begin } = useLocalSearchParams<{ begin?: 'form' }>();
-  const [since, setSince] = useState(() => (begin === 'form' ? now() : ''));
-  const job = useScreenJob(toolRoute(tool), tool);
-  return { job: job && job.createdAt < since ? null : job, startNew: () => setSince(now()) };
+  const openedOnForm = useLocalSearchParams<{ begin?: 'form' }>().begin === 'form';
+  const [since, setSince] = useState(() => (openedOnForm ? now() : ''));
+  const job = useScreenJob(toolRoute(tool), tool, since);
+  return { job, openedOnForm, startNew: () => setSince(now()) };
 }

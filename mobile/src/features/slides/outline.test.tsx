@@ -1,44 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { subscriber, tap, type } from '../../../test/app.tsx';
+import { goBack, goTo, tap, type } from '../../../test/app.tsx';
 import { refusal } from '../../../test/mock-jobs.ts';
-import { deckOf } from '../../../test/sample-decks.ts';
-import { reopenOffline, sharedMarkdown, titlesFoundBy } from '../../../test/writing.ts';
-
-const DECK = deckOf(
-  { title: 'Tides', notes: 'Welcome everyone.' },
-  { title: 'Moon', bullets: ['Gravity'], notes: 'Point at the sky.' },
-  { title: 'Sun' },
-  { title: 'Coasts' },
-);
-
-async function withNotes(options) {
-  const app = await subscriber(options);
-  await app.open('/slides');
-  await type('Topic or notes', 'Why tides differ');
-  return app;
-}
-
-async function editingSecondSlide() {
-  const app = await withNotes();
-  await tap('Make outline · Free');
-  (await app.nextJob()).succeed(DECK);
-  await tap('Slide 2: Moon');
-  return app;
-}
-
-async function makeDeck(app) {
-  await tap('Make deck · 8 credits');
-  return app.nextJob();
-}
+import {
+  DECK,
+  editingSecondSlide,
+  makeDeck,
+  makeSlidesFromDocument,
+  withNotes,
+} from '../../../test/presenting.ts';
 
 const titlesSent = async (app) => (await makeDeck(app)).input.outline.map(({ title }) => title);
-
-async function withDeck() {
-  const app = await editingSecondSlide();
-  (await makeDeck(app)).succeed(DECK);
-  await screen.findByText('Welcome everyone.');
-  return app;
-}
 
 describe('asking for an outline', () => {
   test('the count and the tone go out as they were chosen', async () => {
@@ -49,6 +20,12 @@ describe('asking for an outline', () => {
     await tap('Make outline · Free');
 
     expect((await app.nextJob()).input).toMatchObject({ slideCount: 9, tone: 'academic' });
+  });
+
+  test("the deck's price is shown beforehand", async () => {
+    await withNotes();
+
+    expect(screen.getByText(/The deck costs 8 credits/)).toBeOnTheScreen();
   });
 
   test('it takes a balance that could pay for the deck', async () => {
@@ -88,13 +65,20 @@ describe('an outline', () => {
     expect(await titlesSent(app)).toEqual(['Tides', 'Moon', 'Wind', 'Sun', 'Coasts']);
   });
 
-  test('a slide can be deleted, down to three', async () => {
+  test('a slide can be deleted', async () => {
     const app = await editingSecondSlide();
 
     await tap('Delete slide');
 
-    await screen.findByRole('button', { name: 'Delete slide', disabled: true });
     expect(await titlesSent(app)).toEqual(['Tides', 'Sun', 'Coasts']);
+  });
+
+  test('the last three slides cannot be deleted', async () => {
+    await editingSecondSlide();
+
+    await tap('Delete slide');
+
+    await waitFor(() => expect(screen.getByLabelText('Delete slide')).toBeDisabled());
   });
 
   test('a pasted list becomes points', async () => {
@@ -143,55 +127,35 @@ describe('an outline', () => {
   });
 });
 
-describe('a deck', () => {
-  test('the next slide comes with its own notes', async () => {
-    await withDeck();
+describe('an outline that arrives while the user is on Home', () => {
+  async function readyOnHome() {
+    const app = await withNotes();
+    await tap('Make outline · Free');
+    const job = await app.nextJob();
+    await goBack();
+    job.succeed(DECK);
+    await screen.findByText('Slides: Ready');
+    return app;
+  }
 
-    await tap('Next slide');
+  test('is kept when its row is closed', async () => {
+    await readyOnHome();
 
-    expect(screen.getByLabelText(/Slide 2: Moon\sGravity/)).toBeOnTheScreen();
-    expect(screen.getByText('Point at the sky.')).toBeOnTheScreen();
+    await tap('Close');
+    await goTo('/slides');
+
+    expect(await screen.findByText('Moon')).toBeOnTheScreen();
   });
 
-  test('an edit shows in the preview', async () => {
-    const { device } = await withDeck();
-    await tap('Edit');
+  test('leaves Home once another has replaced it', async () => {
+    const app = await readyOnHome();
+    await makeSlidesFromDocument(app);
+    await tap('Make outline · Free');
+    await app.nextJob();
 
-    await type('Slide title', 'Spring tides');
+    await app.kill();
+    await app.open();
 
-    await waitFor(() =>
-      expect(device.webViews.pages()).toContainEqual({
-        html: expect.stringContaining('<h1>Spring tides'),
-      }),
-    );
-  });
-
-  test('History finds it by edited speaker notes', async () => {
-    const app = await withDeck();
-    await tap('Edit');
-
-    await type('Speaker notes', 'Good evening.');
-
-    expect(await titlesFoundBy(app, 'evening')).toEqual(['Tides']);
-  });
-
-  test('a new order survives a kill, and is what gets exported', async () => {
-    const app = await withDeck();
-    await tap('Slide 4: Coasts');
-    await tap('Edit');
-    await tap('Move earlier');
-
-    await reopenOffline(app, /Tides/);
-    await tap('Export');
-
-    expect(await sharedMarkdown(app)).toMatch(/Moon.*Coasts.*Sun/s);
-  });
-
-  test('New starts from the form, and not from the outline that was used', async () => {
-    await withDeck();
-
-    await tap('New');
-
-    expect(screen.getByRole('button', { name: 'Make outline · Free' })).toBeOnTheScreen();
+    expect(await screen.findAllByText(/^Slides: /)).toHaveLength(1);
   });
 });
