@@ -32,6 +32,7 @@ function project(platform) {
     'babel-jest',
     {
       caller,
+      // So that a test loads only the libraries that it uses.
       presets: [['babel-preset-expo', { lazyImports: true }]],
       plugins: ['@babel/plugin-transform-dynamic-import'],
     },

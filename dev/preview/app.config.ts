@@ -5,5 +5,5 @@ export default {
   slug: 'multi-tool-ai-preview',
   platforms: ['web'],
   userInterfaceStyle: 'automatic',
-  extra: { backendPort: process.env.PORT ?? '3000' },
+  extra: { backendPort: process.env.PORT || '3000' },
 } satisfies ExpoConfig;

@@ -7,7 +7,7 @@ export function phoneMetroConfig(projectFolder) {
     includeWebFeedback: false,
     injectReleaseForWeb: false,
   });
-  // A module runs when it is first used, so that launching costs only what Home needs.
+  // A module runs when it is first used. A release exempts any that leads to a side effect.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });

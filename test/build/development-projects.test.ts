@@ -14,8 +14,11 @@ test('the development build finds the backend on PORT', async () => {
   expect((await app.config()).extra.backendPort).toBe('4321');
 });
 
-test('the development build may use plain http on the local network', async () => {
+test('on iOS, the development build may use plain http on the local network', () => {
   expect(app.plist('Info.plist').NSAppTransportSecurity.NSAllowsLocalNetworking).toBe(true);
+});
+
+test('on Android, the development build may use plain http', async () => {
   expect((await app.debugManifest()).application.$['android:usesCleartextTraffic']).toBe('true');
 });
 

@@ -29,11 +29,14 @@ test('without a DSN, no step of the native builds needs Sentry', () => {
   expect(steps).not.toMatch(/sentry/i);
 });
 
-test('nothing of the development client is in the release', () => {
+test('the release declares nothing for the development client', () => {
   const declared =
     app.read('ios/*/Info.plist') + app.read('android/app/src/main/AndroidManifest.xml');
 
   expect(declared).not.toMatch(/exp\+|_expo\._tcp/);
+});
+
+test('the release does not link the development client', () => {
   expect(app.appleModules().map(({ packageName }) => packageName)).not.toContain('expo-dev-client');
 });
 
@@ -43,6 +46,12 @@ describe('Android', () => {
   test('the application id is the one in the settings', () => {
     expect(app.read('android/app/build.gradle')).toMatch(
       /applicationId\W+org\.example\.sample['"]/,
+    );
+  });
+
+  test('the bundle is minified', () => {
+    expect(app.read('android/app/build.gradle')).toMatch(
+      /^\s+extraPackagerArgs = \["--minify", "true"\]/m,
     );
   });
 
@@ -92,8 +101,11 @@ describe('Android', () => {
     expect((await application()).activity[0].$['android:launchMode']).toBe('singleTop');
   });
 
-  test('the layout can mirror, and the app alone decides when', async () => {
+  test('the layout can mirror', async () => {
     expect((await application()).$['android:supportsRtl']).toBe('true');
+  });
+
+  test('the app alone decides when the layout mirrors', () => {
     expect(app.read('android/app/src/main/res/values/strings.xml')).not.toContain('RTL');
   });
 
@@ -117,6 +129,16 @@ describe('iOS', () => {
     expect(app.read('ios/*.xcodeproj/project.pbxproj')).toMatch(
       /PRODUCT_BUNDLE_IDENTIFIER = "?org\.example\.sample"?;/,
     );
+  });
+
+  test('the bundle is minified', () => {
+    expect(app.read('ios/*.xcodeproj/project.pbxproj')).toContain(
+      'EXTRA_PACKAGER_ARGS = "--minify true";',
+    );
+  });
+
+  test('the bundle’s debug tables go into a source map, also without Sentry', () => {
+    expect(app.read('ios/*.xcodeproj/project.pbxproj')).toContain('SOURCEMAP_FILE = ');
   });
 
   test('the app asks only for the permissions that it uses, in its own words', () => {
