@@ -22,5 +22,5 @@ test('Turkish and Japanese are interpreted across a dropped connection, as one c
 
   await app.see('Conversation ended');
   await app.see('頭痛の薬は置いていますか？');
-  expect(await app.control('Balance').textContent()).toBe('499');
+  expect(await app.balance()).toBe('499');
 });

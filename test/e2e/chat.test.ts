@@ -1,8 +1,6 @@
 import { expect, test } from 'vitest';
+import { eventually } from './eventually.ts';
 import { freshInstall } from './fresh-install.ts';
-
-const balanceOf = (app) =>
-  expect.poll(() => app.control('Balance').textContent(), { timeout: 15_000 });
 
 test('a new user asks, subscribes, and finds the answer in History with 499 credits left', async () => {
   const app = await freshInstall();
@@ -18,7 +16,7 @@ test('a new user asks, subscribes, and finds the answer in History with 499 cred
   await app.tap('How do I factor this?');
 
   await app.see('Factor it');
-  await balanceOf(app).toBe('499');
+  await eventually(app.balance).toBe('499');
 });
 
 test('an answer that the app was killed in the middle of is paid for once', async () => {
@@ -34,7 +32,7 @@ test('an answer that the app was killed in the middle of is paid for once', asyn
   await app.tap('How do I factor this?');
 
   await app.control('Regenerate').waitFor();
-  await balanceOf(app).toBe('499');
+  await eventually(app.balance).toBe('499');
 });
 
 test('with the language set to Arabic, Home is mirrored', async () => {

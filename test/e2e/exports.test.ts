@@ -82,9 +82,14 @@ test('the preview of a slide fills its view exactly', async () => {
   });
 });
 
-test('a long line of code, an endless word and a wide table stay on the page of an article', async () => {
-  const word = 'W'.repeat(400);
-  const text = `~~~\n${word}\n~~~\n\n${word}\n\n|${word}|${word}|\n|-|-|`;
+const ENDLESS_WORD = 'W'.repeat(400);
+
+test.each([
+  ['a long line of code', `~~~\n${ENDLESS_WORD}\n~~~`],
+  ['an endless word', ENDLESS_WORD],
+  ['a wide table', `|${ENDLESS_WORD}|${ENDLESS_WORD}|\n|-|-|`],
+  ['a long formula', `\\[${'x+'.repeat(200)}1\\]`],
+])('%s stays on the page of an article', async (_, text) => {
   await page.setContent(articleHtml({ title: '', text }, paperFor('DE')));
 
   expect(await page.locator('html').evaluate((root) => root.scrollWidth)).toBe(1280);

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { eventually } from './eventually.ts';
 import { freshInstall } from './fresh-install.ts';
 
 async function oneItemInHistory(language, question) {
@@ -34,7 +35,8 @@ test.each([
   await swipe(app, app.control('Tides'), distance);
   await app.page.getByLabel(app.t('common.delete')).click();
 
-  await expect(app.see(app.t('history.empty.title'))).resolves.toBeUndefined();
+  await app.see(app.t('history.empty.title'));
+  await eventually(() => app.control('Tides').count()).toBe(0);
 });
 
 test('in Arabic, a chat that mixes Arabic, English and code is found without its vowel signs', async () => {

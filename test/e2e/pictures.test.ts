@@ -1,15 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { picture } from '../support/sample-files.ts';
+import { eventually } from './eventually.ts';
 import { freshInstall } from './fresh-install.ts';
-
-const eventually = (read) => expect.poll(read, { timeout: 15_000 });
-
-async function chooseFromGallery({ page, tap }, buffer) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap('Choose a photo')]);
-  await chooser.setFiles({ name: 'photo', mimeType: 'application/octet-stream', buffer });
-}
 
 /** The bytes that an action has the app upload. */
 async function uploadOf({ page }, action) {
@@ -46,7 +39,7 @@ test('a new user photographs a problem, subscribes, gets the steps and asks a fo
   await app.tap('Send · 1 credit');
 
   await app.see('Factor it');
-  await eventually(() => app.control('Balance').textContent()).toBe('497');
+  await eventually(app.balance).toBe('497');
 });
 
 test('a photo is edited and animated, and the video plays after the app was killed', async () => {
@@ -66,14 +59,14 @@ test('a photo is edited and animated, and the video plays after the app was kill
   const video = app.page.locator('video');
   await video.evaluate((element) => element.play());
   await eventually(() => video.evaluate((element) => element.currentTime)).toBeGreaterThan(0);
-  await eventually(() => app.control('Balance').textContent()).toBe('465');
+  await eventually(app.balance).toBe('465');
 });
 
 test('the top third of a sideways photo is sent upright, with no location', async () => {
   const app = await freshInstall();
   await app.subscribe();
   await app.openTool('solve');
-  await chooseFromGallery(app, await sidewaysPhoto());
+  await app.pickWith('Choose a photo', await sidewaysPhoto());
   await app.control('Bottom right', 'slider').hover();
   const top = await app.control('Top right', 'slider').boundingBox();
   const bottom = await app.control('Bottom right', 'slider').boundingBox();
@@ -94,13 +87,12 @@ test('a transparent picture is edited on white, and keeps its shape', async () =
   await app.subscribe();
   await app.openTool('edit');
   const clear = picture({ width: 900, height: 1600, background: 'transparent' });
-  await chooseFromGallery(app, await clear.png().toBuffer());
+  await app.pickWith('Choose a photo', await clear.png().toBuffer());
   await app.type('Describe the change', 'Sharpen it');
   await app.tap('Edit photo · 5 credits');
 
-  const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap(/^Save$/)]);
+  const saved = sharp(await app.saveWith(/^Save$/));
 
-  const saved = sharp(await readFile(await download.path()));
   expect(await saved.metadata()).toMatchObject({ width: 900, height: 1600 });
   expect((await saved.stats()).dominant.g).toBeGreaterThan(220);
 });

@@ -5,9 +5,17 @@ export default async function setup(project) {
   const { addresses, stop } = await startServers();
   project.provide('addresses', addresses);
 
-  // Builds the bundle now, so that no test's time goes on that.
-  const browser = await launchChromium();
+  try {
+    await buildBundle(addresses);
+    return stop;
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
+
+/** So that no test's time goes on that. */
+async function buildBundle(addresses) {
+  await using browser = await launchChromium();
   await openApp(browser, addresses);
-  await browser.close();
-  return stop;
 }

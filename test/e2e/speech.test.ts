@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
+import { eventually } from './eventually.ts';
 import { freshInstall } from './fresh-install.ts';
 
 test('a recording that the app was killed in the middle of becomes subtitles, offline', async () => {
@@ -16,12 +16,9 @@ test('a recording that the app was killed in the middle of becomes subtitles, of
   await app.see('Speaker 1');
   await app.page.context().setOffline(true);
   await app.tap(/^Export/);
-  const download = app.page.waitForEvent('download');
-  await app.tap('Subtitles');
+  const subtitles = await app.saveWith('Subtitles');
 
-  expect(await readFile(await (await download).path(), 'utf8')).toMatch(
-    /^1\n00:00:00,000 --> .*\n.*This is a sample/,
-  );
+  expect(subtitles.toString()).toMatch(/^1\n00:00:00,000 --> .*\n.*This is a sample/);
 });
 
 test('a dictated question is answered, and the answer is read aloud', async () => {
@@ -37,5 +34,5 @@ test('a dictated question is answered, and the answer is read aloud', async () =
   await app.back();
 
   await app.see('This is a sample answer');
-  await expect.poll(() => app.control('Balance').textContent()).toBe('497');
+  await eventually(app.balance).toBe('497');
 });

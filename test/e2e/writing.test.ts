@@ -1,14 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { partOf } from '../../mobile/test/office-file.ts';
+import { eventually } from './eventually.ts';
 import { freshInstall } from './fresh-install.ts';
-
-async function exported(app, format) {
-  await app.tap('Export');
-  const download = app.page.waitForEvent('download');
-  await app.tap(format);
-  return readFile(await (await download).path());
-}
 
 async function swipeRightOn({ mouse }, target) {
   const { x, y, width, height } = await target.boundingBox();
@@ -32,10 +25,10 @@ test('a report becomes a deck with an edited title, which is exported offline', 
   await app.tap('Make deck · 8 credits');
   await app.see('Speaker notes');
   await app.page.context().setOffline(true);
+  await app.tap('Export');
+  const deck = await app.saveWith('PowerPoint');
 
-  expect(await partOf(await exported(app, 'PowerPoint'), 'ppt/slides/slide2.xml')).toContain(
-    'Beans first',
-  );
+  expect(await partOf(deck, 'ppt/slides/slide2.xml')).toContain('Beans first');
 });
 
 test('in Arabic, a swipe to the right brings the next slide', async () => {
@@ -49,5 +42,5 @@ test('in Arabic, a swipe to the right brings the next slide', async () => {
 
   await swipeRightOn(page, slide(1));
 
-  await expect.poll(() => slide(2).count()).toBe(1);
+  await eventually(() => slide(2).count()).toBe(1);
 });

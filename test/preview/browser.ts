@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { delimiter, join } from 'node:path';
 import { chromium } from 'playwright-core';
 import { resolveLocale } from '../../mobile/src/i18n/locale.ts';
@@ -53,8 +54,25 @@ export async function openApp(browser, { previewUrl, backendUrl }, options = {})
     tap: (name, role) => control(name, role).click(),
     type: (label, text) => page.getByLabel(label).filter({ visible: true }).fill(text),
     see: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
-    back: () => page.goBack(),
+    // Not the browser's Back, which is lost if it comes while a sheet is closing.
+    back: () =>
+      page
+        .getByLabel(/(Go|,) back$/)
+        .filter({ visible: true })
+        .last()
+        .click(),
     openTool: (tool) => page.getByRole('button', { name: t(`tools.${tool}`), exact: true }).click(),
+    balance: () => control('Balance').textContent(),
+    /** Taps a button that opens a picker, and picks a file with these bytes. */
+    async pickWith(button, buffer, name = 'file') {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(button)]);
+      await chooser.setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+    },
+    /** Taps a button that saves or shares a file, and gives the file's bytes. */
+    async saveWith(button) {
+      const [download] = await Promise.all([page.waitForEvent('download'), app.tap(button)]);
+      return readFile(await download.path());
+    },
     /** Starts the app again, as after it was killed. */
     async launch() {
       await page.goto(previewUrl, { timeout: FIRST_BUNDLE_MS });
