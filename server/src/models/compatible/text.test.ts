@@ -27,6 +27,26 @@ test('deltas are joined into the answer', async () => {
   expect(answer).toEqual({ finish: 'stop', text: 'Hello' });
 });
 
+test('content that comes in parts is read without the thinking', async () => {
+  const thinking = { type: 'thinking', thinking: [{ type: 'text', text: 'A greeting.' }] };
+  const content = [thinking, { type: 'text', text: 'Hello' }];
+
+  const { answer } = await write(eventStream(delta({ content }, 'stop')));
+
+  expect(answer.text).toBe('Hello');
+});
+
+test.each([
+  ['eos', 'stop'],
+  ['eos_token', 'stop'],
+  ['length', 'length'],
+  ['model_length', 'length'],
+])('the finish reason %s means %s', async (reason, finish) => {
+  const { answer } = await write(eventStream(delta({ content: 'Hello' }, reason)));
+
+  expect(answer.finish).toBe(finish);
+});
+
 test.each([
   ['a refusal field that finishes normally', [delta({ refusal: 'No.' }), delta({}, 'stop')]],
   ['a content filter', [delta({ content: 'So' }), delta({}, 'content_filter')]],
@@ -39,6 +59,7 @@ test.each([
 test.each([
   ['an error inside a 200', [delta({ content: 'So' }, 'length'), { error: { code: 'oops' } }]],
   ['a stream with no finish reason', [delta({ content: 'So' })]],
+  ['an unknown finish reason', [delta({ content: 'So' }, 'abort')]],
 ])('%s is a failure', async (_, events) => {
   await expect(write(eventStream(...events))).rejects.toMatchObject({ code: 'failed' });
 });

@@ -42,7 +42,8 @@ function message({ role, text, image }: Turn) {
 }
 
 interface Message {
-  content?: string | null;
+  /** Some reasoning models send parts, with their thinking among them. */
+  content?: string | { type: string; text?: string }[] | null;
   refusal?: string | null;
 }
 
@@ -57,7 +58,16 @@ const FINISH_REASONS = new Map<unknown, FinishReason>([
   ['stop', 'stop'],
   ['length', 'length'],
   ['content_filter', 'blocked'],
+  // Together's, Hugging Face's and Mistral's own names.
+  ['eos', 'stop'],
+  ['eos_token', 'stop'],
+  ['model_length', 'length'],
 ]);
+
+function textOf(content: Message['content']): string | undefined {
+  if (typeof content === 'string') return content;
+  return content?.map(({ type, text }) => (type === 'text' ? text : '')).join('');
+}
 
 function decode(data: string): TextChunk {
   if (data === '[DONE]') return {};
@@ -66,7 +76,7 @@ function decode(data: string): TextChunk {
   const choice = choices?.[0];
   const said = choice?.delta ?? choice?.message;
   return {
-    text: said?.content ?? undefined,
+    text: textOf(said?.content),
     finish: said?.refusal ? 'blocked' : FINISH_REASONS.get(choice?.finish_reason),
     tokens: usage
       ? { inputTokens: usage.prompt_tokens, outputTokens: usage.completion_tokens }
