@@ -20,9 +20,10 @@ describe.each(PLATFORMS)('the %s bundle', (platform) => {
   });
 
   test('holds no stand-in, no test and no server code', () => {
-    expect(
-      held(/^\/(?:dev|test|bench|server|mobile\/test|node_modules\/msw)\/.*|.*\.test\.tsx?$/),
-    ).toEqual([]);
+    const unwanted =
+      /^\/(dev|test|bench|server|mobile\/test)\/|\.test\.tsx?$|\/node_modules\/msw\//;
+
+    expect(bundle().map.sources.filter((file) => unwanted.test(file))).toEqual([]);
   });
 
   test('leaves out the parts of a library that the app does not import', () => {
